@@ -1,0 +1,17 @@
+export const CONVERSION_ERROR_MESSAGES = {
+  insecureUrl: 'Only secure HTTPS links are supported.',
+  invalidUrl: 'That doesn’t look like a web address.',
+  offline: 'No connection. Import a file or use the editor.',
+  unknownHost: 'This site couldn’t be found. Check the address.',
+  connectionFailed: 'The site refused the connection. Try again later.',
+  invalidCertificate: 'This site’s security certificate can’t be trusted.',
+  httpError: 'The site answered with error {statusCode}.',
+  loadTimeout: 'The page didn’t load within 30 seconds.',
+  pageCrashed: 'The page stopped working. It may be too large for this phone.',
+  captureFailed: 'The page couldn’t be captured. Reload it and try again.',
+  snapshotTooLarge:
+    'This page is too large to convert. Try Article mode, or keep only part of it in Select mode.',
+  articleTooShort: 'There’s too little text here for Article mode. Use Original mode instead.',
+  printFailed: 'The PDF couldn’t be created. Try again, or try Article mode.',
+  interrupted: 'Pagefold was closed before this conversion finished.',
+} as const;

@@ -1,0 +1,3 @@
+export const IMPORT_ERROR_MESSAGES = {
+  noHtmlInArchive: 'No HTML file found in archive.',
+} as const;

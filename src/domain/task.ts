@@ -1,0 +1,46 @@
+import { AppError, type ErrorCode } from './errors';
+
+/** Cancellation and progress of a long-running operation. */
+export interface TaskOptions {
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+interface Deadline {
+  signal?: AbortSignal;
+  timeoutMs: number;
+  timeoutCode: ErrorCode;
+}
+
+function createCancellationError(): AppError {
+  return new AppError('cancelled', 'signal was aborted');
+}
+
+// React Native's AbortSignal has neither throwIfAborted nor reason.
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw createCancellationError();
+}
+
+/** Settles as `promise` does, unless `signal` aborts or `timeoutMs` elapses first. */
+export function awaitWithDeadline<Result>(
+  promise: Promise<Result>,
+  { signal, timeoutMs, timeoutCode }: Deadline,
+): Promise<Result> {
+  return new Promise<Result>((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AppError(timeoutCode, `no result within timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    function handleAbort(): void {
+      clearTimeout(timer);
+      reject(createCancellationError());
+    }
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener('abort', handleAbort);
+    void promise.then(resolve, reject).finally(() => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', handleAbort);
+    });
+  });
+}
