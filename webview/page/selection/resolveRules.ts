@@ -1,0 +1,51 @@
+import type { SelectionRule } from '@/domain/conversionJob';
+
+import { findRuleElements } from './ruleSelectors';
+
+export interface ResolvedRules {
+  hiddenElements: Set<Element>;
+  /** The kept elements that lie inside no other kept element. */
+  keptElements: Element[];
+  /** The ancestors of `keptElements` in the flat tree. */
+  ancestorElements: Set<Element>;
+  /** The children of `ancestorElements` that neither are nor contain a kept element. */
+  outsideNodes: Node[];
+  unmatchedRules: SelectionRule[];
+}
+
+function getFlatTreeParent(element: Element): Element | null {
+  if (element.parentNode instanceof ShadowRoot) return element.parentNode.host;
+  return element.assignedSlot ?? element.parentElement;
+}
+
+function listAncestors(element: Element): Element[] {
+  const parent = getFlatTreeParent(element);
+  return parent ? [parent, ...listAncestors(parent)] : [];
+}
+
+function listChildNodes(element: Element): Node[] {
+  return [...element.childNodes, ...(element.shadowRoot?.childNodes ?? [])];
+}
+
+/** Matches `rules` against the document. Kept elements form a union; hiding takes precedence. */
+export function resolveRules(rules: SelectionRule[]): ResolvedRules {
+  const matches = { keep: new Set<Element>(), hide: new Set<Element>() };
+  const unmatchedRules: SelectionRule[] = [];
+  for (const rule of rules) {
+    const elements = findRuleElements(rule.selector);
+    if (elements.length === 0) unmatchedRules.push(rule);
+    elements.forEach((element) => matches[rule.action].add(element));
+  }
+
+  const keptElements = [...matches.keep].filter(
+    (element) => !listAncestors(element).some((ancestor) => matches.keep.has(ancestor)),
+  );
+  const ancestorElements = new Set(keptElements.flatMap(listAncestors));
+  const retainedNodes = new Set<Node>([document.head, ...keptElements, ...ancestorElements]);
+  const outsideNodes = [...ancestorElements]
+    .flatMap(listChildNodes)
+    .filter((node) => !retainedNodes.has(node));
+
+  const hiddenElements = matches.hide;
+  return { hiddenElements, keptElements, ancestorElements, outsideNodes, unmatchedRules };
+}
