@@ -1,0 +1,3 @@
+export function LayoutScreen(): null {
+  return null;
+}

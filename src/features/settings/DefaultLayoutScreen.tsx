@@ -1,0 +1,3 @@
+export function DefaultLayoutScreen(): null {
+  return null;
+}
