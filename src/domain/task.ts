@@ -44,3 +44,30 @@ export function awaitWithDeadline<Result>(
     });
   });
 }
+
+/** As awaitWithDeadline, for an operation that stops when the signal that it receives aborts. */
+export async function runWithDeadline<Result>(
+  operation: (signal: AbortSignal) => Promise<Result>,
+  deadline: Deadline,
+): Promise<Result> {
+  const controller = new AbortController();
+  try {
+    return await awaitWithDeadline(operation(controller.signal), deadline);
+  } catch (error) {
+    controller.abort();
+    throw error;
+  }
+}
+
+/** Returns the options of a step that covers `startFraction` to `endFraction` of `task`. */
+export function createSubtask(
+  task: TaskOptions,
+  startFraction: number,
+  endFraction: number,
+): TaskOptions {
+  return {
+    signal: task.signal,
+    onProgress: (fraction) =>
+      task.onProgress?.(startFraction + fraction * (endFraction - startFraction)),
+  };
+}

@@ -1,7 +1,5 @@
 import type { LayoutSettings } from '@/domain/layout';
-
-/** The values of {title}, {url} and {date} in a header or footer. */
-export type StampValues = Record<'title' | 'url' | 'date', string>;
+import type { StampValues } from '@/domain/stamps';
 
 export interface FinalizeOperations {
   /** Turns the printed content box into the finished PDF: paper, margins, stamps and metadata. */

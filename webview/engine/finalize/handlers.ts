@@ -1,4 +1,6 @@
 import type { EngineHandlers } from '@/bridge/engine/engineApi';
 import type { FinalizeOperations } from '@/bridge/engine/finalizeOperations';
 
-export const finalizeHandlers: EngineHandlers<keyof FinalizeOperations> = {};
+import { finalizePdf } from './finalizePdf';
+
+export const finalizeHandlers: EngineHandlers<keyof FinalizeOperations> = { finalizePdf };
