@@ -1,7 +1,15 @@
 export const PDF_ERROR_MESSAGES = {
   incorrectPassword: 'Incorrect password.',
   passwordRequired: 'This document is protected. Enter its password.',
+  invalidPasswordLength: 'Use {minLength} to {maxLength} characters.',
+  passwordMismatch: 'The passwords don’t match.',
   damagedPdf: 'This PDF is damaged and can’t be read.',
   notPdf: 'This file isn’t a PDF.',
   pdfTooLarge: 'This PDF is larger than 200 MB.',
+  noPagesSelected: 'Choose at least one page.',
+  invalidPageRange: '“{range}” isn’t a page or a range. Use a form like 1-3,5.',
+  reversedPageRange: '“{range}” runs backwards. Put the lower page first.',
+  pageOutOfRange: 'Page {pageNumber} is out of range. Use pages 1 to {pageCount}.',
+  tooFewDocuments: 'Choose at least two PDFs to merge.',
+  zipOutputTooLarge: 'A ZIP file can hold up to 4 GB. Choose fewer files.',
 } as const;

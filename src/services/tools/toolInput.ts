@@ -1,0 +1,74 @@
+import type { PickedFile } from '@/adapters/deviceApis';
+import type { PdfSource } from '@/bridge/engine/pdfOperations';
+import { hasErrorCode } from '@/domain/errors';
+import type { LibraryDocument } from '@/domain/library';
+import type { TaskOptions } from '@/domain/task';
+
+import type { Services } from '../Services';
+
+/** A PDF that a tool reads: a Library document or a picked file. */
+export interface ToolInput {
+  uri: string;
+  title: string;
+  /** May be 0 while the input is locked. */
+  pageCount: number;
+  sizeBytes: number;
+  encrypted: boolean;
+  password?: string;
+  /** Null for a picked file, which is not added to the Library. */
+  document: LibraryDocument | null;
+}
+
+export function createDocumentInput(services: Services, document: LibraryDocument): ToolInput {
+  const { title, pageCount, sizeBytes, encrypted } = document;
+  const uri = services.files.getDocumentUri(document);
+  return { uri, title, pageCount, sizeBytes, encrypted, document };
+}
+
+/** Takes over the picker's copy: it is deleted on rejection, and otherwise by `releaseInput`. */
+export async function openPickedFile(
+  services: Services,
+  { uri, name }: PickedFile,
+  task?: TaskOptions,
+): Promise<ToolInput> {
+  const title = name.replace(/(.)\.pdf$/i, '$1');
+  const sizeBytes = (await services.fileSystem.getFileSize(uri)) ?? 0;
+  const input = { uri, title, sizeBytes, document: null };
+  try {
+    const { pageCount } = await services.engine.runOperation('inspectPdf', { uri }, task);
+    return { ...input, pageCount, encrypted: false };
+  } catch (error) {
+    if (hasErrorCode(error, 'passwordRequired')) return { ...input, pageCount: 0, encrypted: true };
+    await services.fileSystem.deleteFile(uri);
+    throw error;
+  }
+}
+
+export function isInputLocked(input: ToolInput): boolean {
+  return input.encrypted && input.password === undefined;
+}
+
+/** Rejects with incorrectPassword unless `password` opens the input. */
+export async function unlockInput(
+  services: Services,
+  input: ToolInput,
+  password: string,
+): Promise<ToolInput> {
+  const source = { uri: input.uri, password };
+  const { pageCount } = await services.engine.runOperation('inspectPdf', source);
+  return { ...input, pageCount, password };
+}
+
+/** Deletes the temporary copy of a picked file. A Library document is left as it is. */
+export async function releaseInput(services: Services, input: ToolInput): Promise<void> {
+  if (!input.document) await services.fileSystem.deleteFile(input.uri);
+}
+
+export function toPdfSource({ uri, password }: ToolInput): PdfSource {
+  return { uri, password };
+}
+
+/** Returns the password of a PDF made from `inputs`: that of the first encrypted one. */
+export function getOutputPassword(inputs: ToolInput[]): string | undefined {
+  return inputs.find((input) => input.encrypted)?.password;
+}
