@@ -32,7 +32,7 @@ export function resolveRules(rules: SelectionRule[]): ResolvedRules {
   const matches = { keep: new Set<Element>(), hide: new Set<Element>() };
   const unmatchedRules: SelectionRule[] = [];
   for (const rule of rules) {
-    const elements = findRuleElements(rule.selector);
+    const elements = findRuleElements(rule);
     if (elements.length === 0) unmatchedRules.push(rule);
     elements.forEach((element) => matches[rule.action].add(element));
   }

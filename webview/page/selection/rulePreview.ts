@@ -1,3 +1,4 @@
+import { adoptStyleSheet } from './adoptStyleSheet';
 import type { ResolvedRules } from './resolveRules';
 import previewCss from './rulePreview.inline.css';
 
@@ -22,11 +23,7 @@ function dimTextNodes(nodes: Node[]): () => void {
  * for a further rule. Returns the function that reverts this.
  */
 export function showRules({ hiddenElements, outsideNodes }: ResolvedRules): () => void {
-  // A content security policy blocks an added style element, but not a constructed stylesheet.
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(previewCss);
-  document.adoptedStyleSheets = [...document.adoptedStyleSheets, styleSheet];
-
+  const removeStyleSheet = adoptStyleSheet(document, previewCss);
   const outsideElements = outsideNodes.filter((node) => node instanceof Element);
   outsideElements.forEach((element) => element.setAttribute(STATE_ATTRIBUTE, 'outside'));
   hiddenElements.forEach((element) => element.setAttribute(STATE_ATTRIBUTE, 'hidden'));
@@ -37,8 +34,6 @@ export function showRules({ hiddenElements, outsideNodes }: ResolvedRules): () =
     for (const element of [...outsideElements, ...hiddenElements]) {
       element.removeAttribute(STATE_ATTRIBUTE);
     }
-    document.adoptedStyleSheets = document.adoptedStyleSheets.filter(
-      (adoptedSheet) => adoptedSheet !== styleSheet,
-    );
+    removeStyleSheet();
   };
 }

@@ -1,4 +1,8 @@
-import { finder } from '@medv/finder';
+import { attr as isStableAttribute, finder } from '@medv/finder';
+
+import type { SelectionRule } from '@/domain/conversionJob';
+
+import { describeElement } from './describeElement';
 
 /** After this time, finder falls back to a path of `:nth-of-type` steps. */
 const SELECTOR_SEARCH_TIMEOUT_MS = 150;
@@ -7,23 +11,37 @@ const SELECTOR_SEARCH_TIMEOUT_MS = 150;
 // for which a selector was created takes precedence for as long as it is in the document.
 const elementsBySelector = new Map<string, Element>();
 
-/** Returns a selector that matches only `element`. */
-export function createRuleSelector(element: Element): string {
-  let selector = finder(element, { timeoutMs: SELECTOR_SEARCH_TIMEOUT_MS });
-  // `:is()` changes the key but not the match, so an earlier rule retains its own element.
-  while ((elementsBySelector.get(selector) ?? element) !== element) selector = `:is(${selector})`;
+/** Returns a selector that matches only `element` and differs from those of `existingRules`. */
+export function createRuleSelector(element: Element, existingRules: SelectionRule[]): string {
+  let selector = finder(element, {
+    timeoutMs: SELECTOR_SEARCH_TIMEOUT_MS,
+    attr: (name, value) => !name.startsWith('data-pagefold') && isStableAttribute(name, value),
+  });
+  // Rules are identified by their selectors; `:is()` changes the text but not the match.
+  const usedSelectors = new Set(existingRules.map((rule) => rule.selector));
+  while (usedSelectors.has(selector)) selector = `:is(${selector})`;
   elementsBySelector.set(selector, element);
   return selector;
 }
 
-/** Returns the elements that a rule's `selector` denotes; none if the selector is invalid. */
-export function findRuleElements(selector: string): Element[] {
-  const knownElement = elementsBySelector.get(selector);
-  if (knownElement?.isConnected) return [knownElement];
+function queryElements(selector: string): Element[] {
   try {
     return [...document.querySelectorAll(selector)];
   } catch (error) {
     if (error instanceof DOMException && error.name === 'SyntaxError') return [];
     throw error;
   }
+}
+
+/** Returns the elements to which a rule applies; none if its selector is invalid. */
+export function findRuleElements({ selector, label }: SelectionRule): Element[] {
+  const knownElement = elementsBySelector.get(selector);
+  if (knownElement?.isConnected) return [knownElement];
+
+  // On a page that has changed, a position or a bare tag name can denote an unrelated element.
+  const elements = queryElements(selector);
+  const isNamedUniquely =
+    elements.length === 1 && /[#.][\w-]+$/.test(selector) && !selector.includes(':nth-');
+  if (isNamedUniquely || label === undefined) return elements;
+  return elements.filter((element) => describeElement(element) === label);
 }
