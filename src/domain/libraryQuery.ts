@@ -1,0 +1,30 @@
+import type { Label, LibraryDocument } from './library';
+
+export type SortField = 'date' | 'name' | 'size';
+
+export interface SortOrder {
+  field: SortField;
+  direction: 'ascending' | 'descending';
+}
+
+export const DEFAULT_SORT_ORDER: SortOrder = { field: 'date', direction: 'descending' };
+
+export interface DocumentFilter {
+  /** Each word must occur in the title, the source, the folder name or a label name. */
+  text?: string;
+  /** Null selects documents without a folder; undefined selects every folder. */
+  folderId?: string | null;
+  /** A document must have all of these labels. */
+  labelIds?: string[];
+}
+
+export interface DocumentQuery extends DocumentFilter {
+  sortOrder?: SortOrder;
+  limit?: number;
+}
+
+/** A document with what its list row shows. */
+export interface DocumentListItem extends LibraryDocument {
+  folderName: string | null;
+  labels: Label[];
+}
