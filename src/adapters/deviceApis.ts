@@ -101,6 +101,8 @@ export interface DownloadRequest {
 
 export interface Network {
   isOnline: () => Promise<boolean>;
+  /** Sends a HEAD request without cookies. */
+  fetchMetadata: (url: string, signal: AbortSignal) => Promise<ResponseMetadata>;
   /** Sends a GET request without cookies, and writes the response body to `destinationUri`. */
   downloadFile: (request: DownloadRequest) => Promise<ResponseMetadata>;
 }

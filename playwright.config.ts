@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './dev/node/chromium';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS } },
+  projects: [
+    { name: 'browser', testMatch: '**/*.browser.test.ts' },
+    { name: 'app bundle', testDir: 'test/support', testMatch: 'appBundle.setup.ts' },
+    { name: 'e2e', testDir: 'test/e2e', dependencies: ['app bundle'] },
+  ],
+});
