@@ -16,7 +16,7 @@ export async function extractArticle(
   task: TaskOptions = {},
 ): Promise<PageCapture> {
   const outputUri = `${capture.directoryUri}article-${createId()}.html`;
-  const request = { htmlUri: capture.htmlUri, url: capture.url, options, outputUri };
+  const request = { htmlUri: capture.htmlUri, options, outputUri };
   const { title } = await engine.runOperation('extractArticle', request, task);
   return { ...capture, htmlUri: outputUri, title: title || capture.title };
 }

@@ -1,0 +1,12 @@
+export function collapseWhitespace(text: string | null | undefined): string {
+  return (text ?? '').replace(/\s+/g, ' ').trim();
+}
+
+export function readText(node: Node): string {
+  return collapseWhitespace(node.textContent);
+}
+
+export function measureParagraphText(element: Element): number {
+  const paragraphs = element.matches('p') ? [element] : [...element.querySelectorAll('p')];
+  return paragraphs.reduce((length, paragraph) => length + readText(paragraph).length, 0);
+}

@@ -1,0 +1,65 @@
+import { Readability } from '@mozilla/readability';
+
+import { AppError } from '@/domain/errors';
+
+import { chooseTitle, formatByline, removeRepeatedText } from './articleHeader';
+import { collapseWhitespace, readText } from './elementText';
+import { flattenShadowRoots } from './flattenShadowRoots';
+import { copyLeadFigure, restoreLeadFigure } from './leadImage';
+import {
+  preserveCodeBlocks,
+  preserveFigures,
+  preserveFootnotes,
+  preserveFormulas,
+} from './preserveContent';
+import { removeBoilerplate, removeHiddenElements } from './removeBoilerplate';
+import { sanitizeContent } from './sanitizeContent';
+
+const MIN_ARTICLE_LENGTH = 200;
+
+const PREPARATION_STEPS = [
+  flattenShadowRoots,
+  preserveFormulas,
+  removeHiddenElements,
+  preserveFootnotes,
+  removeBoilerplate,
+  preserveCodeBlocks,
+  preserveFigures,
+];
+
+export interface Article {
+  title: string;
+  /** The author and the publication date; empty if the page states neither. */
+  byline: string;
+  language: string;
+  /** `auto` if the page does not declare it. */
+  direction: string;
+  content: Element;
+}
+
+/** Extracts the article from `page`, which it modifies. Throws `articleTooShort`. */
+export function readArticle(page: Document, includesImages: boolean): Article {
+  const headings = [...page.querySelectorAll('h1, h2')].map(readText);
+  PREPARATION_STEPS.forEach((preparePage) => preparePage(page));
+  const leadFigure = copyLeadFigure(page);
+
+  const result = new Readability(page, { serializer: (node) => node }).parse();
+  const textLength = collapseWhitespace(result?.textContent).length;
+  if (!(result?.content instanceof Element) || textLength < MIN_ARTICLE_LENGTH) {
+    throw new AppError(
+      'articleTooShort',
+      `textLength ${textLength} is below ${MIN_ARTICLE_LENGTH}`,
+    );
+  }
+
+  restoreLeadFigure(result.content, leadFigure);
+  const content = sanitizeContent(result.content, includesImages);
+  const title = chooseTitle(result.title || (headings[0] ?? ''), headings);
+  const author = collapseWhitespace(result.byline);
+  removeRepeatedText(content, title);
+  removeRepeatedText(content, author);
+
+  const language = result.lang ?? '';
+  const byline = formatByline(author, result.publishedTime ?? '', language);
+  return { title, byline, language, direction: result.dir ?? 'auto', content };
+}
