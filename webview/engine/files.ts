@@ -42,10 +42,14 @@ export async function writeFile(uri: string, bytes: Uint8Array): Promise<void> {
     const chunk = bytes.subarray(offset, offset + FILE_CHUNK_BYTES);
     await callRemote('appendBase64', uri, fromUint8Array(chunk));
   }
-  // On Android a write to a nearly full disk can be truncated without an error.
+  await assertWrittenSize(uri, bytes.length);
+}
+
+/** On Android a write to a nearly full disk can be truncated without an error. */
+export async function assertWrittenSize(uri: string, sizeBytes: number): Promise<void> {
   const writtenBytes = await getFileSize(uri);
-  if (writtenBytes !== bytes.length) {
-    throw new AppError('storageFull', `wrote ${writtenBytes} of ${bytes.length} bytes to ${uri}`);
+  if (writtenBytes !== sizeBytes) {
+    throw new AppError('storageFull', `wrote ${writtenBytes} of ${sizeBytes} bytes to ${uri}`);
   }
 }
 

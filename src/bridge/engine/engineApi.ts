@@ -49,5 +49,6 @@ export interface EngineHostApi {
   /** Creates an empty file, after checking that `sizeBytes` will fit. */
   createFile: (uri: string, sizeBytes: number) => Promise<void>;
   appendBase64: (uri: string, base64: string) => Promise<void>;
+  appendText: (uri: string, text: string) => Promise<void>;
   reportProgress: (operationId: number, fraction: number) => void;
 }

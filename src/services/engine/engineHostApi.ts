@@ -15,6 +15,8 @@ export function createEngineHostApi(
     },
     appendBase64: (uri, base64) =>
       translateWriteError(fileSystem, () => fileSystem.appendBase64(uri, base64)),
+    appendText: (uri, text) =>
+      translateWriteError(fileSystem, () => fileSystem.appendText(uri, text)),
     reportProgress,
   };
 }
