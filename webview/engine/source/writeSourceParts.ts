@@ -1,0 +1,52 @@
+import { fromUint8Array } from 'js-base64';
+
+import { FILE_CHUNK_BYTES, type ProgressReporter } from '@/bridge/engine/engineApi';
+import { splitText } from '@/bridge/frames';
+
+import type { ArchiveMember } from '../archive/openArchive';
+import { getHostChannel } from '../host';
+
+type SourcePart = string | ArchiveMember;
+
+function getEncodedSize(part: SourcePart): number {
+  return typeof part === 'string'
+    ? new TextEncoder().encode(part).length
+    : Math.ceil(part.sizeBytes / 3) * 4;
+}
+
+async function* encodeParts(parts: SourcePart[]): AsyncGenerator<string> {
+  for (const part of parts) {
+    if (typeof part === 'string') {
+      yield* splitText(part, FILE_CHUNK_BYTES);
+      continue;
+    }
+    const bytes = await part.readBytes();
+    for (let offset = 0; offset < bytes.length; offset += FILE_CHUNK_BYTES) {
+      yield fromUint8Array(bytes.subarray(offset, offset + FILE_CHUNK_BYTES));
+    }
+  }
+}
+
+/** Writes text as UTF-8 and members as base64, with one member in memory at a time. */
+export async function writeSourceParts(
+  outputUri: string,
+  parts: SourcePart[],
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const { callRemote } = getHostChannel();
+  const sizeBytes = parts.reduce((sum, part) => sum + getEncodedSize(part), 0);
+  await callRemote('createFile', outputUri, sizeBytes);
+
+  let buffer = '';
+  let writtenLength = 0;
+  for await (const chunk of encodeParts(parts)) {
+    if (buffer.length + chunk.length > FILE_CHUNK_BYTES) {
+      await callRemote('appendText', outputUri, buffer);
+      writtenLength += buffer.length;
+      reportProgress(writtenLength / sizeBytes);
+      buffer = '';
+    }
+    buffer += chunk;
+  }
+  await callRemote('appendText', outputUri, buffer);
+}
