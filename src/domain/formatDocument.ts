@@ -1,9 +1,18 @@
 import { formatCount } from './formatCount';
 import { formatSize } from './formatSize';
 import type { LibraryDocument } from './library';
+import { formatDisplayUrl, isHttpsUrl } from './url';
 
 /** The `pageCount` of an imported encrypted PDF until its password is first entered. */
 export const UNKNOWN_PAGE_COUNT = 0;
+
+const SOURCE_TYPE_NAMES = {
+  url: 'Web page',
+  file: 'Imported file',
+  code: 'Code editor',
+  tool: 'Edited in Pagefold',
+  import: 'Imported PDF',
+};
 
 export function formatPageCount(pageCount: number): string {
   return pageCount === UNKNOWN_PAGE_COUNT ? 'Protected' : formatCount(pageCount, 'page');
@@ -15,4 +24,9 @@ export function formatDocumentSummary({
   sizeBytes,
 }: Pick<LibraryDocument, 'pageCount' | 'sizeBytes'>): string {
   return `${formatPageCount(pageCount)} · ${formatSize(sizeBytes)}`;
+}
+
+export function formatDocumentSource({ sourceType, sourceRef }: LibraryDocument): string {
+  if (!sourceRef) return SOURCE_TYPE_NAMES[sourceType];
+  return isHttpsUrl(sourceRef) ? formatDisplayUrl(sourceRef) : sourceRef;
 }

@@ -10,6 +10,7 @@ export interface SortOrder {
 export const DEFAULT_SORT_ORDER: SortOrder = { field: 'date', direction: 'descending' };
 
 export interface DocumentFilter {
+  documentId?: string;
   /** Each word must occur in the title, the source, the folder name or a label name. */
   text?: string;
   /** Null selects documents without a folder; undefined selects every folder. */

@@ -40,12 +40,14 @@ const TERM_CONDITION = `(
 )`;
 const LABEL_CONDITION = 'id IN (SELECT documentId FROM documentLabels WHERE labelId = ?)';
 
-function createCondition({ text = '', folderId, labelIds = [] }: DocumentFilter): Condition {
+function createCondition(filter: DocumentFilter): Condition {
+  const { documentId, text = '', folderId, labelIds = [] } = filter;
   const terms = createSearchKey(text).split(' ').filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
   const conditions: Condition[] = [
     ...terms.map((term) => ({ sql: TERM_CONDITION, parameters: [term, term, term] })),
     ...labelIds.map((labelId) => ({ sql: LABEL_CONDITION, parameters: [labelId] })),
   ];
+  if (documentId !== undefined) conditions.push({ sql: 'id = ?', parameters: [documentId] });
   if (folderId !== undefined) conditions.push({ sql: 'folderId IS ?', parameters: [folderId] });
   return {
     sql: conditions.map(({ sql }) => sql).join(' AND ') || 'TRUE',

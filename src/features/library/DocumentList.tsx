@@ -1,0 +1,79 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardSegment } from '@/components/CardSegment';
+import { useTabBarInsets } from '@/components/useTabBarInsets';
+import type { DocumentListItem } from '@/domain/libraryQuery';
+import { contentColumnStyle, spacing } from '@/theme/metrics';
+
+import { FilterChips } from './FilterChips';
+import { useSearchResult } from './libraryQueries';
+import { loadNextPage } from './libraryStore';
+import { ListHeading } from './ListHeading';
+import { ListPlaceholder } from './ListPlaceholder';
+import { SelectableDocumentRow } from './SelectableDocumentRow';
+import type { DocumentSelection } from './useDocumentSelection';
+
+// FlashList would otherwise scroll to follow the first visible row when the order or filter changes.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+interface DocumentListProps {
+  /** Scrolls with the rows, which leaves small screens to the documents. */
+  header: ReactNode;
+  selection: DocumentSelection;
+  onOpenMenu: (document: DocumentListItem) => void;
+}
+
+export function DocumentList({ header, selection, onOpenMenu }: DocumentListProps): ReactNode {
+  const { contentPadding } = useTabBarInsets();
+  const search = useSearchResult();
+  const { documents, matchCount } = search.data ?? { documents: [], matchCount: 0 };
+  const listRef = useRef<FlashListRef<DocumentListItem>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={documents}
+      keyExtractor={({ id }) => id}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      contentContainerStyle={{ paddingBottom: contentPadding }}
+      onEndReachedThreshold={3}
+      onEndReached={() => {
+        if (documents.length < matchCount) loadNextPage(documents.length);
+      }}
+      ListHeaderComponent={
+        <View style={styles.column}>
+          {header}
+          <FilterChips />
+          <ListHeading matchCount={matchCount} listedDocuments={documents} selection={selection} />
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={styles.column}>
+          <ListPlaceholder search={search} />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View style={styles.column}>
+          <CardSegment isFirst={index === 0} isLast={index === matchCount - 1}>
+            <SelectableDocumentRow
+              document={item}
+              selection={selection}
+              hasSeparator={index > 0}
+              onOpenMenu={onOpenMenu}
+            />
+          </CardSegment>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...contentColumnStyle, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,70 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { StatusMessage } from '@/components/StatusMessage';
+import type { DocumentListItem } from '@/domain/libraryQuery';
+import type { MainTabParamList } from '@/domain/routes';
+import { spacing } from '@/theme/metrics';
+
+import { DocumentList } from './DocumentList';
+import { DocumentRowMenu } from './DocumentRowMenu';
+import { LibraryHeader } from './LibraryHeader';
+import { useLibraryTotals } from './libraryQueries';
+import { SelectionBar } from './SelectionBar';
+import { useDocumentSelection } from './useDocumentSelection';
+
+type LibraryScreenProps = BottomTabScreenProps<MainTabParamList, 'Library'>;
+
+export function LibraryScreen({ navigation }: LibraryScreenProps): ReactNode {
+  const totals = useLibraryTotals();
+  const selection = useDocumentSelection();
+  const [menu, setMenu] = useState<{ document: DocumentListItem; isOpen: boolean } | null>(null);
+  const isEmpty = totals?.documentCount === 0;
+  const header = <LibraryHeader totals={totals} selection={selection} />;
+
+  return (
+    <>
+      {isEmpty ? (
+        <Screen isScrollable hasTabBar>
+          {header}
+          <StatusMessage
+            title="No documents yet"
+            message={'Every PDF you make is kept here,\nready to search, label and share.'}
+            action={
+              <Button
+                label="Convert a page"
+                icon={Plus}
+                onPress={() => navigation.navigate('Convert')}
+              />
+            }
+            style={styles.emptyMessage}
+          />
+        </Screen>
+      ) : (
+        <Screen isFullWidth>
+          <DocumentList
+            header={header}
+            selection={selection}
+            onOpenMenu={(document) => setMenu({ document, isOpen: true })}
+          />
+        </Screen>
+      )}
+      <SelectionBar selection={selection} />
+      {menu && (
+        <DocumentRowMenu
+          {...menu}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+          onSelect={() => selection.addDocuments([menu.document])}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyMessage: { flexGrow: 1, paddingVertical: spacing.md },
+});

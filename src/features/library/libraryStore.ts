@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+
+import { DEFAULT_SORT_ORDER, type DocumentFilter, type SortOrder } from '@/domain/libraryQuery';
+
+/** The number of rows that the list reads at first, and adds when it nears its end. */
+export const LIBRARY_PAGE_SIZE = 100;
+
+interface LibraryState {
+  filter: DocumentFilter;
+  sortOrder: SortOrder;
+  limit: number;
+}
+
+export const useLibraryStore = create<LibraryState>(() => ({
+  filter: {},
+  sortOrder: DEFAULT_SORT_ORDER,
+  limit: LIBRARY_PAGE_SIZE,
+}));
+
+export function setFilter(filter: DocumentFilter): void {
+  useLibraryStore.setState({ filter, limit: LIBRARY_PAGE_SIZE });
+}
+
+export function updateFilter(changes: DocumentFilter): void {
+  setFilter({ ...useLibraryStore.getState().filter, ...changes });
+}
+
+export function clearFilter(): void {
+  setFilter({});
+}
+
+export function setSortOrder(sortOrder: SortOrder): void {
+  useLibraryStore.setState({ sortOrder, limit: LIBRARY_PAGE_SIZE });
+}
+
+export function loadNextPage(loadedRowCount: number): void {
+  useLibraryStore.setState({ limit: loadedRowCount + LIBRARY_PAGE_SIZE });
+}
+
+export function isFilterActive({ text = '', folderId, labelIds = [] }: DocumentFilter): boolean {
+  return text.trim() !== '' || folderId !== undefined || labelIds.length > 0;
+}
