@@ -2,7 +2,7 @@ import type { PdfSummary } from '@/bridge/engine/pdfOperations';
 import type { LibraryDocument } from '@/domain/library';
 import { throwIfCancelled, type TaskOptions } from '@/domain/task';
 
-import { saveDocument } from '../documents/saveDocument';
+import { saveDocument, type SaveDocumentRequest } from '../documents/saveDocument';
 import type { Services } from '../Services';
 import { runInTemporaryDirectory } from '../temporaryFiles';
 import type { ToolInput } from './toolInput';
@@ -17,7 +17,7 @@ export function describeDerivedDocument(
   { parent, titleSuffix }: Derivation,
   temporaryUri: string,
   { pageCount, isEncrypted }: PdfSummary,
-): Parameters<typeof saveDocument>[1] {
+): SaveDocumentRequest {
   return {
     temporaryUri,
     title: `${parent.title} (${titleSuffix})`,
@@ -26,7 +26,6 @@ export function describeDerivedDocument(
     pageCount,
     encrypted: isEncrypted,
     parentId: parent.document?.id,
-    folderId: parent.document?.folderId,
   };
 }
 

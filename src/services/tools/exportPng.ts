@@ -1,7 +1,7 @@
 import { toSafeFileName } from '@/domain/fileName';
 import type { SizePx } from '@/domain/pageGeometry';
 import { assertPageNumbers } from '@/domain/pageRanges';
-import type { TaskOptions } from '@/domain/task';
+import { createSubtask, type TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
 import {
@@ -42,9 +42,10 @@ function formatImageName({ title, pageCount }: ToolInput, pageNumber: number): s
 export async function exportPng(
   services: Services,
   { input, pageNumbers, dpi }: PngExportRequest,
-  { signal, onProgress }: TaskOptions = {},
+  task: TaskOptions = {},
 ): Promise<PngExport> {
   assertPageNumbers(pageNumbers, input.pageCount);
+  const { signal, onProgress } = createSubtask(task, 0, RENDER_PROGRESS_SHARE);
   return runExport(services, async (directoryUri) => {
     const images: ExportedImage[] = [];
     for (const pageNumber of pageNumbers) {
@@ -53,16 +54,12 @@ export async function exportPng(
       const engineRequest = { ...toPdfSource(input), pageNumber, dpi, outputUri: uri };
       const image = await services.engine.runOperation('renderPng', engineRequest, { signal });
       images.push({ ...image, pageNumber, uri, name, mimeType: 'image/png' });
-      onProgress?.((RENDER_PROGRESS_SHARE * images.length) / pageNumbers.length);
+      onProgress?.(images.length / pageNumbers.length);
     }
     if (images.length === 1 && images[0]) return { images, file: images[0] };
 
     const zipRequest = { directoryUri, baseName: toSafeFileName(input.title), entries: images };
-    const file = await writeZipFile(services, zipRequest, {
-      signal,
-      onProgress: (fraction) =>
-        onProgress?.(RENDER_PROGRESS_SHARE + (1 - RENDER_PROGRESS_SHARE) * fraction),
-    });
-    return { images, file };
+    const zipTask = createSubtask(task, RENDER_PROGRESS_SHARE, 1);
+    return { images, file: await writeZipFile(services, zipRequest, zipTask) };
   });
 }

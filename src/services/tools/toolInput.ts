@@ -4,6 +4,7 @@ import { hasErrorCode } from '@/domain/errors';
 import type { LibraryDocument } from '@/domain/library';
 import type { TaskOptions } from '@/domain/task';
 
+import { verifyPassword } from '../documents/verifyPassword';
 import type { Services } from '../Services';
 
 /** A PDF that a tool reads: a Library document or a picked file. */
@@ -54,6 +55,10 @@ export async function unlockInput(
   input: ToolInput,
   password: string,
 ): Promise<ToolInput> {
+  if (input.document) {
+    const document = await verifyPassword(services, input.document, password);
+    return { ...createDocumentInput(services, document), password };
+  }
   const source = { uri: input.uri, password };
   const { pageCount } = await services.engine.runOperation('inspectPdf', source);
   return { ...input, pageCount, password };

@@ -1,6 +1,5 @@
-import { PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
 import { readFileRange } from '../../files';
+import { PDFDataRangeTransport } from './pdfJs';
 
 /** Lets pdf.js read only the parts of a file that it needs. */
 export class FileRangeTransport extends PDFDataRangeTransport {

@@ -1,15 +1,10 @@
-import {
-  getDocument,
-  VerbosityLevel,
-  type PDFDocumentProxy,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Importing the worker module makes pdf.js run it on this thread, without a worker URL.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { DocumentInitParameters } from 'pdfjs-dist/types/src/display/api';
 
 import { AppError, toAppError } from '@/domain/errors';
 
 import { EmbeddedDataFactory } from './EmbeddedDataFactory';
+import { getDocument, VerbosityLevel } from './pdfJs';
 
 export interface PdfReader {
   document: PDFDocumentProxy;
