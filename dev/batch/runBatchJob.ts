@@ -8,8 +8,12 @@ import { getUserMessage } from '@/domain/errors';
 import type { HeadlessApp } from '../node/headlessApp';
 import type { BatchJobHandler } from './batchJob';
 import { runConvertJob } from './convertJob';
+import { TOOL_JOB_HANDLERS } from './toolJobs';
 
-const JOB_HANDLERS: Record<string, BatchJobHandler> = { convert: runConvertJob };
+const JOB_HANDLERS: Record<string, BatchJobHandler> = {
+  convert: runConvertJob,
+  ...TOOL_JOB_HANDLERS,
+};
 
 export const batchJobSchema = z.looseObject({ type: z.string(), outputPath: z.string() });
 
