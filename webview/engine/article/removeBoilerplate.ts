@@ -1,8 +1,10 @@
+import { EMBED_LINK_ATTRIBUTE, HIDDEN_ATTRIBUTE, ORIGINAL_TAG_ATTRIBUTE } from '../../dom/markers';
 import { measureParagraphText } from './elementText';
 import { renameElement } from './renameElement';
 
 const BOILERPLATE_SELECTOR = [
-  'nav, aside, footer, header:not(article header, main header, section header), iframe, dialog',
+  'nav, aside, footer, header:not(article header, main header, section header), dialog',
+  `[${ORIGINAL_TAG_ATTRIBUTE}$="frame"], [${EMBED_LINK_ATTRIBUTE}]`,
   '[role="navigation"], [role="banner"], [role="contentinfo"], [role="complementary"]',
   '.ad, .ads, .advert, .advertisement, .adsbygoogle, [data-ad-slot], [aria-label="advertisement" i]',
   '.sr-only, .visually-hidden, .screen-reader-text',
@@ -28,7 +30,7 @@ export function removeBoilerplate(page: Document): void {
 /** Removes what the page's stylesheets hid; Readability sees only inline styles. */
 export function removeHiddenElements(page: Document): void {
   for (const element of page.body.querySelectorAll(
-    '[data-pagefold-hidden]:not(p, math *, svg *)',
+    `[${HIDDEN_ATTRIBUTE}]:not(p, math *, svg *, script, meta)`,
   )) {
     if (measureParagraphText(element) <= MAX_HIDDEN_TEXT_LENGTH) element.remove();
   }

@@ -1,5 +1,6 @@
 import DOMPurify from 'dompurify';
 
+import { INTRINSIC_WIDTH_ATTRIBUTE } from '../../dom/markers';
 import { readText } from './elementText';
 import { renameElement } from './renameElement';
 
@@ -27,14 +28,6 @@ function isIcon(svg: Element): boolean {
   return width.endsWith('%') || !(parseFloat(width) >= MIN_ILLUSTRATION_WIDTH_PX);
 }
 
-function replaceVideosWithPosters(content: Element): void {
-  for (const video of content.querySelectorAll('video[poster]')) {
-    const image = content.ownerDocument.createElement('img');
-    image.setAttribute('src', video.getAttribute('poster') ?? '');
-    video.replaceWith(image);
-  }
-}
-
 function removeMatches(
   content: Element,
   selector: string,
@@ -56,18 +49,18 @@ function removeImages(content: Element): void {
 
 /** Returns a copy of Readability's output that holds only static, unstyled content. */
 export function sanitizeContent(untrustedContent: Element, includesImages: boolean): Element {
-  replaceVideosWithPosters(untrustedContent);
   const content = untrustedContent.ownerDocument.createElement('div');
   content.append(
     DOMPurify.sanitize(untrustedContent.innerHTML, {
       USE_PROFILES: { html: true, mathMl: true, svg: true, svgFilters: true },
       ADD_TAGS: ['use'],
+      ADD_ATTR: [INTRINSIC_WIDTH_ATTRIBUTE],
       FORBID_TAGS: FORBIDDEN_TAGS,
       FORBID_ATTR: FORBIDDEN_ATTRIBUTES,
       ALLOWED_URI_REGEXP: ALLOWED_URL_PATTERN,
       ALLOW_DATA_ATTR: false,
       RETURN_DOM_FRAGMENT: true,
-    }),
+    }) ?? '',
   );
 
   content.querySelectorAll('details').forEach((details) => renameElement(details, 'section'));

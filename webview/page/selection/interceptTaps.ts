@@ -1,3 +1,4 @@
+import { getShadowRoot } from '../capture/monitor/hiddenState';
 import { adoptStyleSheet } from './adoptStyleSheet';
 import interceptionCss from './interceptTaps.inline.css';
 
@@ -23,9 +24,10 @@ const ACTIVATION_EVENT_TYPES = [
 ];
 
 function listShadowRoots(root: Document | ShadowRoot): ShadowRoot[] {
-  return [...root.querySelectorAll('*')].flatMap(({ shadowRoot }) =>
-    shadowRoot ? [shadowRoot, ...listShadowRoots(shadowRoot)] : [],
-  );
+  return [...root.querySelectorAll('*')].flatMap((element) => {
+    const shadowRoot = getShadowRoot(element);
+    return shadowRoot ? [shadowRoot, ...listShadowRoots(shadowRoot)] : [];
+  });
 }
 
 function applyInterceptionStyles(): () => void {

@@ -1,5 +1,6 @@
 import type { SelectionRule } from '@/domain/conversionJob';
 
+import { listFlatAncestors } from '../../dom/elements';
 import { findRuleElements } from './ruleSelectors';
 
 export interface ResolvedRules {
@@ -11,16 +12,6 @@ export interface ResolvedRules {
   /** The children of `ancestorElements` that neither are nor contain a kept element. */
   outsideNodes: Node[];
   unmatchedRules: SelectionRule[];
-}
-
-function getFlatTreeParent(element: Element): Element | null {
-  if (element.parentNode instanceof ShadowRoot) return element.parentNode.host;
-  return element.assignedSlot ?? element.parentElement;
-}
-
-function listAncestors(element: Element): Element[] {
-  const parent = getFlatTreeParent(element);
-  return parent ? [parent, ...listAncestors(parent)] : [];
 }
 
 function listChildNodes(element: Element): Node[] {
@@ -38,9 +29,9 @@ export function resolveRules(rules: SelectionRule[]): ResolvedRules {
   }
 
   const keptElements = [...matches.keep].filter(
-    (element) => !listAncestors(element).some((ancestor) => matches.keep.has(ancestor)),
+    (element) => !listFlatAncestors(element).some((ancestor) => matches.keep.has(ancestor)),
   );
-  const ancestorElements = new Set(keptElements.flatMap(listAncestors));
+  const ancestorElements = new Set(keptElements.flatMap(listFlatAncestors));
   const retainedNodes = new Set<Node>([document.head, ...keptElements, ...ancestorElements]);
   const outsideNodes = [...ancestorElements]
     .flatMap(listChildNodes)

@@ -1,0 +1,129 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { WebViewHandle, WebViewLoadError, WebViewProps } from '@/adapters/views';
+import { showErrorToast } from '@/components/toasts';
+import { AppError } from '@/domain/errors';
+import { useServices } from '@/runtime/RuntimeProvider';
+import { PageClient } from '@/services/conversion/PageClient';
+
+import pageScript from '../../../../generated/page-script';
+import {
+  findNavigationError,
+  hasPdfExtension,
+  normalizeDocumentUrl,
+  type NavigationRequest,
+  type NavigationSource,
+} from './navigationPolicy';
+import { PageLoader, type PageLoadState } from './PageLoader';
+
+interface PageConnection {
+  client: PageClient;
+  loader: PageLoader;
+  attachWebView: (webView: WebViewHandle | null) => void;
+  /** Addresses that end in ".pdf" but serve a page. */
+  pageUrls: Set<string>;
+  openUrl: (url: string) => void;
+}
+
+export interface PageView extends PageLoadState, Pick<PageConnection, 'client' | 'loader'> {
+  webViewProps: WebViewProps;
+}
+
+function createPageConnection(sourceUri: string): PageConnection {
+  let webView: WebViewHandle | null = null;
+  const pageUrls = new Set([sourceUri]);
+  const client = new PageClient((script) => webView?.injectJavaScript(script));
+  const loader = new PageLoader({
+    sourceUri,
+    pageScript,
+    getWebView: () => webView,
+    onNavigationError: showErrorToast,
+  });
+  client.subscribeToEvent('documentReady', (event) => loader.handleDocumentReady(event));
+  return {
+    client,
+    loader,
+    pageUrls,
+    attachWebView(handle) {
+      webView = handle;
+    },
+    openUrl(url) {
+      pageUrls.add(url);
+      webView?.injectJavaScript(`location.assign(${JSON.stringify(url)});true;`);
+    },
+  };
+}
+
+/** Connects the Preview's web view: its load state, its navigation policy and its page script. */
+export function usePageView(
+  source: NavigationSource,
+  onPdfLink: (url: string, openAsPage: () => void) => void,
+): PageView {
+  const { network } = useServices();
+  const [{ client, loader, attachWebView, pageUrls, openUrl }] = useState(() =>
+    createPageConnection(source.uri),
+  );
+  const loadState = useStore(loader.store);
+  const isRemote = source.contentType === 'remotePage';
+
+  useEffect(() => {
+    loader.startNavigation();
+    return () => loader.dispose();
+  }, [loader]);
+
+  function handleNavigationRequest(request: NavigationRequest): boolean {
+    const { url, isTopFrame } = request;
+    const error = findNavigationError(source, request);
+    if (!isTopFrame) return error === null;
+
+    const currentUrl = loader.store.getState().document?.url;
+    if (error) {
+      // Android reports a subframe with any scheme but HTTP as the top frame.
+      const isSourceRedirect = isRemote && currentUrl === undefined && /^http:/i.test(url);
+      if (isSourceRedirect) loader.handleLoadError(error);
+      else loader.handleRefusedNavigation(error);
+      return false;
+    }
+    if (isRemote && currentUrl !== undefined && hasPdfExtension(url) && !pageUrls.has(url)) {
+      onPdfLink(url, () => openUrl(url));
+      return false;
+    }
+    const isFragmentLink =
+      url.includes('#') && normalizeDocumentUrl(url) === normalizeDocumentUrl(currentUrl ?? '');
+    if (!isFragmentLink) loader.startNavigation(url);
+    return true;
+  }
+
+  function handleLoadStart(url: string): void {
+    // Android proceeds with a navigation if the app does not answer within 250 ms.
+    const error = /^https?:/i.test(url) && findNavigationError(source, { url, isTopFrame: true });
+    if (error) loader.abortLoad(error);
+    else loader.injectPageScript();
+  }
+
+  async function handleLoadError({ code, ...parameters }: WebViewLoadError): Promise<void> {
+    const message = `load of url ${loader.store.getState().url} failed with code ${code}`;
+    loader.handleLoadError(new AppError(code, message, parameters));
+    if (code === 'unknownHost' && !(await network.isOnline())) {
+      loader.handleLoadError(new AppError('offline', message));
+    }
+  }
+
+  const webViewProps: WebViewProps = {
+    ref: attachWebView,
+    contentType: source.contentType,
+    uri: source.uri,
+    documentStartScript: pageScript,
+    onMessage: (data) => client.receiveMessage(data),
+    onShouldStartLoad: handleNavigationRequest,
+    onLoadStart: handleLoadStart,
+    onLoadProgress: (fraction) => loader.handleProgress(fraction),
+    onLoadEnd: () => loader.handleLoadEnd(),
+    onLoadError: (error) => void handleLoadError(error).catch(showErrorToast),
+    onNavigationStateChange: ({ canGoBack }) =>
+      loader.store.setState({ canGoBack: isRemote && canGoBack }),
+    onProcessTerminated: () => loader.handleProcessTermination(),
+  };
+  return { ...loadState, client, loader, webViewProps };
+}
