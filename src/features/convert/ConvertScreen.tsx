@@ -29,18 +29,18 @@ export function ConvertScreen({ navigation, route }: ConvertScreenProps): ReactN
   const urlForm = useUrlForm();
   const { state: importState, pickFile, startImport, chooseEntry, closeImport } = useFileImport();
   const { data: hasDraft } = useStorageQuery(['hasDraft'], ({ draft }) => draft.hasDraft());
-  const { sharedUrl, sharedFileUri } = route.params ?? {};
+  const { sharedUrl, file } = route.params ?? {};
 
   const consumeShare = useEffectEvent(() => {
     closeImport();
     if (sharedUrl) urlForm.changeText(sharedUrl);
-    if (sharedFileUri) startImport({ uri: sharedFileUri });
+    if (file) startImport(file);
     // Otherwise a second share of the same link would not change the parameters.
-    navigation.setParams({ sharedUrl: undefined, sharedFileUri: undefined });
+    navigation.setParams({ sharedUrl: undefined, file: undefined });
   });
   useEffect(() => {
-    if (sharedUrl || sharedFileUri) consumeShare();
-  }, [sharedUrl, sharedFileUri]);
+    if (sharedUrl || file) consumeShare();
+  }, [sharedUrl, file]);
 
   const showsImportStatus = importState.status === 'importing' || importState.status === 'failed';
   useLayoutEffect(() => {

@@ -20,7 +20,7 @@ const CLOSABLE_ROUTE_NAMES: (keyof RootStackParamList)[] = [
 ];
 
 function toConvertParams(share: IncomingShare): ConvertParams {
-  if (share.type === 'file') return { sharedFileUri: share.uri };
+  if (share.type === 'file') return { file: { uri: share.uri } };
   const sharedUrl = extractUrl(share.text);
   return sharedUrl === null ? undefined : { sharedUrl };
 }

@@ -5,7 +5,7 @@ import { AppError } from '@/domain/errors';
 import { getFileNameFromUri, getImportDisplayName } from '@/domain/importedFile';
 import type { LibraryDocument } from '@/domain/library';
 import { throwIfCancelled, type TaskOptions } from '@/domain/task';
-import { assertFreeSpace, translateWriteError } from '@/storage/freeSpace';
+import { copyVerifiedFile } from '@/storage/verifiedFiles';
 
 import { createJob } from '../conversion/createJob';
 import { discardJob } from '../conversion/discardJob';
@@ -31,13 +31,9 @@ async function createFileJob(
   { uri, name, entryPath }: SourceFile & { entryPath?: string },
   { signal }: TaskOptions,
 ): Promise<ImportResult> {
-  const { fileSystem, files } = services;
-  await assertFreeSpace(fileSystem, (await fileSystem.getFileSize(uri)) ?? 0);
   const job = await createJob(services, { sourceType: 'file', source: name, entryPath });
   try {
-    await translateWriteError(fileSystem, () =>
-      fileSystem.copyFile(uri, files.getSourceUri(job.id)),
-    );
+    await copyVerifiedFile(services.fileSystem, uri, services.files.getSourceUri(job.id));
     throwIfCancelled(signal);
     return { type: 'job', job };
   } catch (error) {
@@ -58,10 +54,9 @@ export async function importFile(
     { uri, name },
     task,
   );
-  task.onProgress?.(0.5);
 
   const file = { uri, name: request.name ?? getImportDisplayName(name, format) };
-  if (format === 'pdf') return { type: 'pdf', document: await importPdf(services, file) };
+  if (format === 'pdf') return { type: 'pdf', document: await importPdf(services, file, task) };
   if (format !== 'zip') return createFileJob(services, file, task);
 
   const pagePaths = pages.map((page) => page.path);

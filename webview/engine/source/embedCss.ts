@@ -2,23 +2,16 @@ import { atRule, type AtRule, type ChildNode, type Root } from 'postcss';
 import parseCss from 'postcss-safe-parser';
 import parseValue from 'postcss-value-parser';
 
+import { hasCssUrl, replaceCssUrls } from '../../dom/cssUrls';
+import { EMPTY_URL } from '../../dom/urls';
 import type { SourceResources, TextResource } from './SourceResources';
 
 /** Also ends an import cycle. */
 const MAX_IMPORT_DEPTH = 6;
 
-/** Replaces an unavailable URL, so that the rest of its declaration stays valid. */
-const EMPTY_DATA_URL = 'data:,';
-
 /** Accepts a declaration's value or the text of a `style` attribute. */
 export function embedCssUrls(value: string, baseUrl: URL, resources: SourceResources): string {
-  if (!/url\(/i.test(value)) return value;
-  const parsedValue = parseValue(value).walk((node) => {
-    if (node.type !== 'function' || node.value.toLowerCase() !== 'url' || !node.nodes[0]) return;
-    const url = resources.embedReference(node.nodes[0].value, baseUrl);
-    node.nodes[0].value = url ?? EMPTY_DATA_URL;
-  });
-  return parseValue.stringify(parsedValue.nodes);
+  return replaceCssUrls(value, (url) => resources.embedReference(url, baseUrl) ?? EMPTY_URL);
 }
 
 /** Wraps imported rules in the `layer`, `supports()` and media conditions of their `@import`. */
@@ -70,7 +63,7 @@ export async function embedStylesheet(
   stylesheet: TextResource,
   resources: SourceResources,
 ): Promise<string> {
-  const hasReferences = /url\(|@import/i.test(stylesheet.text);
+  const hasReferences = hasCssUrl(stylesheet.text) || /@import/i.test(stylesheet.text);
   const css = hasReferences
     ? (await loadRules(stylesheet, resources, 0)).toString()
     : stylesheet.text;

@@ -4,6 +4,7 @@ import { FILE_CHUNK_BYTES, type ProgressReporter } from '@/bridge/engine/engineA
 import { splitText } from '@/bridge/frames';
 
 import type { ArchiveMember } from '../archive/openArchive';
+import { assertWrittenSize } from '../files';
 import { getHostChannel } from '../host';
 
 type SourcePart = string | ArchiveMember;
@@ -49,4 +50,5 @@ export async function writeSourceParts(
     buffer += chunk;
   }
   await callRemote('appendText', outputUri, buffer);
+  await assertWrittenSize(outputUri, sizeBytes);
 }
