@@ -23,6 +23,8 @@ interface ConfirmationProps {
   illustration?: ReactNode;
   /** Adds a checkbox that starts unticked. Its state is passed to `onConfirm`. */
   checkboxLabel?: string;
+  /** Replaces `message` while the checkbox is ticked. */
+  checkedMessage?: string;
   isConfirming?: boolean;
   /** The caller closes the sheet. */
   onConfirm: (isChecked: boolean) => void;
@@ -53,6 +55,7 @@ function Confirmation({
   icon = Trash2,
   illustration,
   checkboxLabel,
+  checkedMessage = message,
   isConfirming,
   onConfirm,
   onClose,
@@ -68,7 +71,7 @@ function Confirmation({
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">
-          {message}
+          {isChecked ? checkedMessage : message}
         </AppText>
       </View>
       {checkboxLabel !== undefined && (

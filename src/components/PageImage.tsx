@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { COMPACT_MAX_FONT_SCALE, radii } from '@/theme/metrics';
+import { radii } from '@/theme/metrics';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface PageImageProps {
@@ -15,8 +14,6 @@ interface PageImageProps {
   width: number;
   /** Defaults to the proportions of A4. */
   height?: number;
-  /** Shown below the page. */
-  pageNumber?: number;
   isSelected?: boolean;
   isLocked?: boolean;
 }
@@ -25,49 +22,34 @@ export function PageImage({
   uri,
   width,
   height = Math.round(width * Math.SQRT2),
-  pageNumber,
   isSelected = false,
   isLocked = false,
 }: PageImageProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View
-        aria-hidden
-        style={[styles.page, isLocked ? styles.lockedPage : styles.paper, { width, height }]}
-      >
-        {isLocked && <Icon icon={LockKeyhole} size={18} color="textSecondary" />}
-        {!isLocked && uri ? (
-          // A disk cache would keep the pages of a decrypted document after their files are purged.
-          <Image
-            source={{ uri }}
-            recyclingKey={uri}
-            cachePolicy="memory"
-            contentFit="cover"
-            contentPosition="top left"
-            style={styles.image}
-          />
-        ) : null}
-        <View style={[StyleSheet.absoluteFill, styles.outline]} />
-        {isSelected && <View style={styles.selectedOutline} />}
-      </View>
-      {pageNumber !== undefined && (
-        <View style={[styles.number, isSelected && styles.selectedNumber]}>
-          <AppText
-            variant={isSelected ? 'smallStrong' : 'small'}
-            color={isSelected ? 'onPrimary' : 'textSecondary'}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {pageNumber}
-          </AppText>
-        </View>
-      )}
+    <View
+      aria-hidden
+      style={[styles.page, isLocked ? styles.lockedPage : styles.paper, { width, height }]}
+    >
+      {isLocked && <Icon icon={LockKeyhole} size={18} color="textSecondary" />}
+      {!isLocked && uri ? (
+        // A disk cache would keep the pages of a decrypted document after their files are purged.
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          contentFit="cover"
+          contentPosition="top left"
+          style={styles.image}
+        />
+      ) : null}
+      <View style={[StyleSheet.absoluteFill, styles.outline]} />
+      {isSelected && <View style={styles.selectedOutline} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  container: { alignItems: 'center', gap: 6 },
   page: { borderRadius: radii.page, alignItems: 'center', justifyContent: 'center' },
   paper: { backgroundColor: colors.page, boxShadow: shadows.page },
   lockedPage: { backgroundColor: colors.surfaceMuted },
@@ -80,13 +62,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 2,
     borderColor: colors.primary,
   },
-  number: {
-    minWidth: 24,
-    minHeight: 20,
-    paddingHorizontal: 6,
-    borderRadius: radii.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  selectedNumber: { backgroundColor: colors.primary },
 }));

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -23,7 +24,7 @@ interface ProgressViewProps {
   onCancel?: () => void;
 }
 
-/** Fills the body of a `<Screen isFullWidth>`. */
+/** Fills the body of a `<Screen isFullWidth>`, and keeps the display on while it is mounted. */
 export function ProgressView({
   title,
   subtitle,
@@ -36,6 +37,7 @@ export function ProgressView({
   const ringSize = isShortWindow ? 104 : 160;
   const stageFraction =
     stages.length > 1 ? Math.min(1, (activeStageIndex + 0.5) / stages.length) : undefined;
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(stages[activeStageIndex]);
 
   return (

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ interface RecentRowProps {
   caption: string;
   thumbnailUri?: string | null;
   isLocked?: boolean;
+  /** The conversion succeeded, and its document was deleted later. */
+  isDeleted?: boolean;
   isFailed?: boolean;
   failureIcon?: LucideIcon;
   hasSeparator?: boolean;
@@ -32,19 +35,25 @@ export function RecentRow({
   caption,
   thumbnailUri,
   isLocked,
+  isDeleted = false,
   isFailed = false,
   failureIcon = CircleAlert,
   onRetry,
   ...frameProps
 }: RecentRowProps): ReactNode {
   const styles = useStyles();
-  const leading = isFailed ? (
-    <View style={styles.failureMark}>
-      <Icon icon={failureIcon} size={18} color="danger" />
-    </View>
-  ) : (
-    <PageImage uri={thumbnailUri} isLocked={isLocked} {...PAGE_SIZE} />
-  );
+  const leading =
+    isFailed || isDeleted ? (
+      <View style={[styles.mark, isFailed && styles.failureMark]}>
+        <Icon
+          icon={isFailed ? failureIcon : Trash2}
+          size={18}
+          color={isFailed ? 'danger' : 'textSecondary'}
+        />
+      </View>
+    ) : (
+      <PageImage uri={thumbnailUri} isLocked={isLocked} {...PAGE_SIZE} />
+    );
   const retryButton = onRetry && (
     <Button
       label="Retry"
@@ -59,7 +68,7 @@ export function RecentRow({
   return (
     <RowFrame {...frameProps} minHeight={68} leading={leading} control={retryButton}>
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" color={isDeleted ? 'textSecondary' : 'text'} numberOfLines={1}>
           {title}
         </AppText>
         <AppText
@@ -76,12 +85,13 @@ export function RecentRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
-  failureMark: {
+  mark: {
     ...PAGE_SIZE,
     borderRadius: radii.page,
-    backgroundColor: colors.dangerTint,
+    backgroundColor: colors.surfaceMuted,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  failureMark: { backgroundColor: colors.dangerTint },
   retryButton: { marginLeft: spacing.xs, marginRight: spacing.md },
 }));
