@@ -1,3 +1,79 @@
-export function ProgressScreen(): null {
-  return null;
+import { CommonActions } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { getErrorIcon } from '@/components/errorIcons';
+import { ErrorState } from '@/components/ErrorState';
+import { ProgressView } from '@/components/ProgressView';
+import { Screen } from '@/components/Screen';
+import { useBackHandler } from '@/components/useBackHandler';
+import { getUserMessage } from '@/domain/errors';
+import type { RootStackParamList } from '@/domain/routes';
+import { useStorageQuery } from '@/runtime/useStorageQuery';
+import type { ConversionResult } from '@/services/conversion/renderCapture';
+
+import { getStageLabels, STAGE_INDICES } from './conversionStages';
+import { useConversion } from './useConversion';
+
+export function ProgressScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Progress'>): ReactNode {
+  const { jobId, capture } = route.params;
+  const { data: job } = useStorageQuery(['layoutJob', jobId], ({ jobs }) => jobs.getJob(jobId));
+
+  // Back from the Viewer leads to the tabs, not into the finished conversion.
+  function openViewer({ document, notices }: ConversionResult): void {
+    const params: RootStackParamList['Viewer'] = { documentId: document.id, notices };
+    const tabRoutes = navigation.getState().routes.slice(0, 1);
+    navigation.dispatch(
+      CommonActions.reset({ index: 1, routes: [...tabRoutes, { name: 'Viewer', params }] }),
+    );
+  }
+
+  const { state, cancelConversion, retryConversion } = useConversion(route.params, {
+    onSuccess: openViewer,
+    onCancelled: () => navigation.goBack(),
+  });
+  useBackHandler(state.status === 'running', cancelConversion);
+
+  return (
+    <Screen isFullWidth>
+      {state.status === 'running' ? (
+        <ProgressView
+          title="Creating your PDF"
+          subtitle={job?.layout.metaTitle.trim() || capture.title.trim() || undefined}
+          stages={job ? getStageLabels(job, state.stage) : []}
+          activeStageIndex={STAGE_INDICES[state.stage]}
+          onCancel={cancelConversion}
+        />
+      ) : (
+        <ErrorState
+          icon={getErrorIcon(state.error.code)}
+          title="Couldn’t create the PDF"
+          message={getUserMessage(state.error)}
+          actions={
+            <>
+              <ButtonRow>
+                <Button
+                  label="Change mode"
+                  variant="outlined"
+                  onPress={() => navigation.popTo('Preview', { jobId })}
+                />
+                <Button
+                  label="Change layout"
+                  variant="outlined"
+                  onPress={() => navigation.goBack()}
+                />
+              </ButtonRow>
+              <Button label="Retry" icon={RotateCw} onPress={retryConversion} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
 }
