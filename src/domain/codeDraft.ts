@@ -1,7 +1,7 @@
 export const MAX_DRAFT_BYTES = 2 * 1024 * 1024;
 
 /** A native text input sends and lays out its whole text at every keystroke, so it cannot hold more. */
-export const MAX_EDITABLE_LENGTH = 100_000;
+export const MAX_EDITABLE_LENGTH = 50_000;
 
 export interface TextSelection {
   start: number;
