@@ -1,3 +1,57 @@
-export function DefaultLayoutScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { useAsyncAction } from '@/components/useAsyncAction';
+import { DEFAULT_LAYOUT } from '@/domain/layout';
+import { LayoutFormScreen } from '@/features/layout/LayoutFormScreen';
+import { matchesLayout } from '@/features/layout/layoutFormValues';
+import { useLayoutForm } from '@/features/layout/useLayoutForm';
+import { useServices } from '@/runtime/RuntimeProvider';
+import { useSettings } from '@/runtime/useSettings';
+import { describeDocument } from '@/services/conversion/describeDocument';
+
+const EXAMPLE_PAGE = { title: 'The page’s own title', url: 'https://example.com/page' };
+
+export function DefaultLayoutScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { settings } = useServices();
+  const { defaultLayout, fileNamePattern } = useSettings();
+  const form = useLayoutForm(defaultLayout);
+  const layout = form.lastValidLayout;
+  const [date] = useState(() => new Date());
+  const { stampValues } = describeDocument(
+    { sourceType: 'url', source: EXAMPLE_PAGE.url, layout },
+    EXAMPLE_PAGE,
+    { fileNamePattern, date },
+  );
+
+  const [isSaved, setIsSaved] = useState(false);
+  const save = useAsyncAction(async () => {
+    await settings.updateSettings({ defaultLayout: layout });
+    setIsSaved(true);
+  });
+  // Going back waits for the render in which DiscardChangesSheet stops blocking it.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <>
+      <LayoutFormScreen
+        title="Default layout"
+        subtitle="For new conversions"
+        form={form}
+        defaultLayout={DEFAULT_LAYOUT}
+        stampValues={stampValues}
+        submitLabel="Save"
+        onSubmit={save.run}
+        onBack={() => navigation.goBack()}
+      />
+      <DiscardChangesSheet
+        hasChanges={!isSaved && !matchesLayout(form.values, defaultLayout)}
+        message="Your default layout will stay as it was."
+      />
+    </>
+  );
 }
