@@ -36,9 +36,11 @@ export function formatFileName(pattern: string, { title, site, date }: FileNameV
   };
   const getValue = (name: string): string => values[name.toLowerCase()] ?? '';
   const text = pattern
-    .replace(/\{(title|site)\}[\s_·–—-]*/gi, (match, name: string) => (getValue(name) ? match : ''))
+    .replace(/\{(title|site)\}[\s_|:,·–—-]*/gi, (match, name: string) =>
+      getValue(name) ? match : '',
+    )
     .replace(/\(\)|\[\]/g, '')
-    .replace(/[\s_·–—-]+$/, '')
+    .replace(/[\s_|:,·–—-]+$/, '')
     .replace(/\{(title|site|date|time)\}/gi, (_, name: string) => getValue(name));
   return toDocumentTitle(text.trim() || title);
 }

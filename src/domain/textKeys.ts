@@ -1,7 +1,8 @@
 // SQLite folds only ASCII, so the keys for search, order and uniqueness are computed here and
 // stored. A change to one of these functions needs a migration that recomputes its column.
 
-const DIACRITIC_PATTERN = /(?=\p{Diacritic})\p{Mn}/gu;
+/** Combining accents, and Arabic madda and hamza. The vowel signs of Indic scripts are letters. */
+const DIACRITIC_PATTERN = /(?=\p{Diacritic})\p{Mn}|[\u0653-\u0655]/gu;
 const SORT_KEY_DIGIT_COUNT = 12;
 
 /** Characters that Unicode does not decompose, and the punctuation that keyboards substitute. */

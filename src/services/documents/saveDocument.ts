@@ -34,7 +34,11 @@ async function discardFiles(
   for (const { temporaryUri } of pendingDocuments) {
     await services.fileSystem.deleteFile(temporaryUri);
   }
-  await deleteOrphanFiles(services, pendingDocuments);
+  // A commit can take effect and still report an error; its files then have no orphan record.
+  const pendingIds = new Set(pendingDocuments.map(({ id }) => id));
+  const orphanFiles = await services.orphanFiles.listOrphanFiles();
+  const unsavedFiles = orphanFiles.filter(({ id }) => pendingIds.has(id));
+  await deleteOrphanFiles(services, unsavedFiles);
 }
 
 async function deleteJobSources(
