@@ -4,11 +4,11 @@ import { callServer } from './callServer';
 
 /** As on a phone, shares wait on the device, and the app reads them at launch and when notified. */
 export const incomingShares: IncomingShares = {
-  subscribe(listener) {
+  subscribe(listener, onError) {
     function deliverShares(): void {
-      void callServer('takePendingShares').then((shares) =>
-        shares.forEach((share) => listener(share)),
-      );
+      callServer('takePendingShares')
+        .then((shares) => shares.forEach((share) => listener(share)))
+        .catch(onError);
     }
 
     deliverShares();

@@ -74,11 +74,15 @@ export interface Sharing {
   shareFile: (uri: string, mimeType: string) => Promise<void>;
 }
 
+/** A file is a copy in the cache directory, which the receiver deletes. */
 export type IncomingShare = { type: 'text'; text: string } | { type: 'file'; uri: string };
 
 export interface IncomingShares {
   /** Also delivers the share that launched the app. Returns the unsubscribe function. */
-  subscribe: (listener: (share: IncomingShare) => void) => () => void;
+  subscribe: (
+    listener: (share: IncomingShare) => void,
+    onError: (error: unknown) => void,
+  ) => () => void;
 }
 
 export interface ResponseMetadata {
