@@ -2,8 +2,10 @@ import type { EngineRequest, ProgressReporter } from '@/bridge/engine/engineApi'
 import type { PdfSummary } from '@/bridge/engine/pdfOperations';
 
 import { writeFile } from '../files';
-import { loadPdf, requiresPassword, serializePdf, type PdfFormat } from './editablePdf';
+import { aesCipher } from './cipher/aesCipher';
+import { loadPdf } from './editablePdf';
 import { appendDocument } from './merge/appendDocument';
+import { requiresPassword, serializePdf, type PdfFormat } from './serializePdf';
 import { flattenPageTree, getPageRefs } from './structure/pageTree';
 
 /** The first password applies, with the restrictions of both. */
@@ -36,6 +38,6 @@ export async function mergePdfs(
   }
 
   reportProgress(sources.length / (sources.length + 1));
-  await writeFile(outputUri, await serializePdf(catalog.context, format));
+  await writeFile(outputUri, await serializePdf(catalog.context, format, aesCipher));
   return { pageCount: getPageRefs(catalog).length, isEncrypted: requiresPassword(format) };
 }

@@ -3,8 +3,10 @@ import type { PDFDict } from 'pdf-lib';
 import type { EngineRequest, EngineResult, ProgressReporter } from '@/bridge/engine/engineApi';
 
 import { writeFile } from '../files';
-import { loadPdf, requiresPassword, serializePdf } from './editablePdf';
+import { aesCipher } from './cipher/aesCipher';
+import { loadPdf } from './editablePdf';
 import { keepPages } from './selection/keepPages';
+import { requiresPassword, serializePdf } from './serializePdf';
 import { makeDestinationsExplicit } from './structure/destinations';
 import { cloneCatalog, flattenPageTree } from './structure/pageTree';
 
@@ -45,7 +47,7 @@ export async function selectPages(
   for (const { catalog, outputUri } of splitCatalog(sourceCatalog, selections)) {
     // Loading counts as one step.
     reportProgress((completedCount + 1) / (selections.length + 1));
-    await writeFile(outputUri, await serializePdf(catalog.context, format));
+    await writeFile(outputUri, await serializePdf(catalog.context, format, aesCipher));
     completedCount += 1;
   }
   return { isEncrypted: requiresPassword(format) };

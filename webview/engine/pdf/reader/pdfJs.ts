@@ -1,6 +1,6 @@
-// js-base64 selects its implementation when it loads. In a web view without
+// This loads js-base64, which selects its implementation once. In a web view without
 // Uint8Array.fromBase64, it must do so before pdf.js installs a polyfill that is slower than atob.
-import 'js-base64';
+import '../../files';
 // Importing the worker module makes pdf.js run it on this thread, without a worker URL.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
