@@ -110,3 +110,7 @@ export const TOOLS: Record<ToolId, ToolDescription> = {
     minDocumentCount: 1,
   },
 };
+
+export function acceptsMultipleInputs(toolId: ToolId): boolean {
+  return TOOLS[toolId].minDocumentCount !== undefined;
+}
