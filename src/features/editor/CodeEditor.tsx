@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { InlineNotice } from '@/components/InlineNotice';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
@@ -83,8 +83,8 @@ export function CodeEditor({ initialText }: { initialText: string }): ReactNode 
           onClear={() => changeText('')}
         />
       )}
-      <DiscardChangesSheet
-        hasChanges={saveState.status === 'failed'}
+      <DiscardChangesGuard
+        isEnabled={saveState.status === 'failed'}
         message="Your latest edits couldn’t be saved and will be lost."
       />
     </Screen>

@@ -1,7 +1,7 @@
 import FileCode from 'lucide-react-native/icons/file-code';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,8 +10,6 @@ import { Card } from '@/components/Card';
 import { CenteredPane } from '@/components/CenteredPane';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { StatusMessage } from '@/components/StatusMessage';
-import { getLineNumber } from '@/domain/codeDraft';
-import { formatCount } from '@/domain/formatCount';
 
 const EXCERPT_LENGTH = 400;
 
@@ -24,7 +22,6 @@ interface LargeDraftSummaryProps {
 
 export function LargeDraftSummary({ text, onUndo, onClear }: LargeDraftSummaryProps): ReactNode {
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
-  const lineCount = useMemo(() => getLineNumber(text, text.length - 1), [text]);
 
   return (
     <CenteredPane
@@ -43,7 +40,7 @@ export function LargeDraftSummary({ text, onUndo, onClear }: LargeDraftSummaryPr
       <StatusMessage
         icon={FileCode}
         title="Too long to edit here"
-        message={`The whole text (${formatCount(lineCount, 'line')}) is kept and ready to preview.`}
+        message="All of it is kept and ready to preview."
       />
       <Card isPadded>
         <AppText variant="code" color="textSecondary" numberOfLines={6}>

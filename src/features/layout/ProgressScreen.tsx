@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -27,11 +26,8 @@ export function ProgressScreen({
 
   // Back from the Viewer leads to the tabs, not into the finished conversion.
   function openViewer({ document, notices }: ConversionResult): void {
-    const params: RootStackParamList['Viewer'] = { documentId: document.id, notices };
-    const tabRoutes = navigation.getState().routes.slice(0, 1);
-    navigation.dispatch(
-      CommonActions.reset({ index: 1, routes: [...tabRoutes, { name: 'Viewer', params }] }),
-    );
+    navigation.popToTop();
+    navigation.navigate('Viewer', { documentId: document.id, notices });
   }
 
   const { state, cancelConversion, retryConversion } = useConversion(route.params, {
@@ -53,7 +49,7 @@ export function ProgressScreen({
       ) : (
         <ErrorState
           icon={getErrorIcon(state.error.code)}
-          title="Couldn’t create the PDF"
+          title="Conversion failed"
           message={getUserMessage(state.error)}
           actions={
             <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import { DEFAULT_LAYOUT } from '@/domain/layout';
 import { LayoutFormScreen } from '@/features/layout/LayoutFormScreen';
@@ -31,7 +31,7 @@ export function DefaultLayoutScreen(): ReactNode {
     await settings.updateSettings({ defaultLayout: layout });
     setIsSaved(true);
   });
-  // Going back waits for the render in which DiscardChangesSheet stops blocking it.
+  // Going back waits for the render in which DiscardChangesGuard stops blocking it.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -48,8 +48,8 @@ export function DefaultLayoutScreen(): ReactNode {
         onSubmit={save.run}
         onBack={() => navigation.goBack()}
       />
-      <DiscardChangesSheet
-        hasChanges={!isSaved && !matchesLayout(form.values, defaultLayout)}
+      <DiscardChangesGuard
+        isEnabled={!isSaved && !matchesLayout(form.values, defaultLayout)}
         message="Your default layout will stay as it was."
       />
     </>
