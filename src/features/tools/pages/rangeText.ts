@@ -20,13 +20,15 @@ function removePage(ranges: PageRange[], pageNumber: number): PageRange[] {
 function addPage(ranges: PageRange[], pageNumber: number): PageRange[] {
   const precedingRange = ranges.find(({ lastPage }) => lastPage === pageNumber - 1);
   const followingRange = ranges.find(({ firstPage }) => firstPage === pageNumber + 1);
-  const newRanges = ranges.filter((range) => range !== precedingRange && range !== followingRange);
-  const laterIndex = newRanges.findIndex(({ firstPage }) => firstPage > pageNumber);
-  newRanges.splice(laterIndex === -1 ? newRanges.length : laterIndex, 0, {
+  const newRange = {
     firstPage: precedingRange?.firstPage ?? pageNumber,
     lastPage: followingRange?.lastPage ?? pageNumber,
-  });
-  return newRanges;
+  };
+  const nextRange =
+    precedingRange ?? followingRange ?? ranges.find(({ firstPage }) => firstPage > pageNumber);
+  const newRanges = [...ranges];
+  newRanges.splice(nextRange ? ranges.indexOf(nextRange) : ranges.length, 0, newRange);
+  return newRanges.filter((range) => range !== precedingRange && range !== followingRange);
 }
 
 /**
