@@ -12,4 +12,5 @@ export type FrameEvent =
   | { type: 'navigationRequest' | 'redirect'; url: string }
   | { type: 'commit' | 'interactive' | 'load' | 'urlChange'; url: string; title: string }
   | { type: 'loadError'; error: WebViewLoadError }
+  | { type: 'viewport'; widthPx: number | null }
   | { type: 'unsupportedContent' };

@@ -26,6 +26,12 @@ function handleNavigation(event: NavigateEvent): void {
   postEvent({ type: 'navigationRequest', url });
 }
 
+function postViewportWidth(): void {
+  const elements = document.querySelectorAll<HTMLMetaElement>('meta[name=viewport i]');
+  const [, width] = /\bwidth=([\d.]+)/.exec([...elements].at(-1)?.content ?? '') ?? [];
+  postEvent({ type: 'viewport', widthPx: width ? Number(width) : null });
+}
+
 function installBridge(): void {
   window.ReactNativeWebView = {
     postMessage: (data) => postEvent({ type: 'message', data: String(data) }),
@@ -39,6 +45,11 @@ function installBridge(): void {
   navigation.addEventListener('currententrychange', () => postDocumentState('urlChange'));
   window.addEventListener('DOMContentLoaded', () => postDocumentState('interactive'));
   window.addEventListener('load', () => postDocumentState('load'));
+  new MutationObserver(postViewportWidth).observe(document.head, {
+    childList: true,
+    subtree: true,
+    attributeFilter: ['content'],
+  });
   postDocumentState('commit');
   runScript(window.name.slice(FRAME_NAME_PREFIX.length));
 }

@@ -12,6 +12,13 @@ interface LoadedFrame {
   proxyPrefix: string;
 }
 
+/** An iframe ignores the viewport element, so it is resized, and scaled to fit its container. */
+function applyViewportWidth({ style, parentElement }: HTMLElement, widthPx: number | null): void {
+  const scale = widthPx && parentElement?.clientWidth ? parentElement.clientWidth / widthPx : 1;
+  style.width = style.height = `${100 / scale}%`;
+  style.transform = scale === 1 ? '' : `scale(${scale})`;
+}
+
 /** Implements a web view with one iframe per document, so the browser's history stays untouched. */
 export class FrameController implements WebViewHandle {
   /** The server gives each session its own hosts, so no cookie or storage outlives the view. */
@@ -76,7 +83,6 @@ export class FrameController implements WebViewHandle {
     this.frame = null;
     this.currentUri = uri;
     this.previousUris = previousUris;
-    this.props.onLoadStart?.(uri);
     this.props.onLoadProgress?.(PROGRESS_FRACTIONS.start);
 
     const realPrefix = contentType === 'remotePage' ? `${new URL(uri).origin}/` : uri;
@@ -92,13 +98,14 @@ export class FrameController implements WebViewHandle {
     element.title = accessibilityLabel ?? contentType;
     element.dataset.contentType = contentType;
     element.sandbox.add('allow-scripts', 'allow-same-origin', 'allow-forms');
-    element.style.cssText = 'display: block; width: 100%; height: 100%; border: 0';
+    element.style.cssText =
+      'display: block; width: 100%; height: 100%; border: 0; transform-origin: 0 0';
     element.src = proxyPrefix + uri.slice(realPrefix.length);
     this.frame = { element, realPrefix, proxyPrefix };
     this.container?.replaceChildren(element);
   }
 
-  private handleEvent({ realPrefix, proxyPrefix }: LoadedFrame, event: FrameEvent): void {
+  private handleEvent({ element, realPrefix, proxyPrefix }: LoadedFrame, event: FrameEvent): void {
     const restoreUrls = (text: string): string => text.replaceAll(proxyPrefix, realPrefix);
     switch (event.type) {
       case 'message':
@@ -107,6 +114,8 @@ export class FrameController implements WebViewHandle {
         return this.openUri(restoreUrls(event.url));
       case 'redirect':
         return void this.loadUri(event.url, this.previousUris);
+      case 'viewport':
+        return applyViewportWidth(element, event.widthPx);
       case 'unsupportedContent':
         return this.reportDocumentState('load', this.currentUri, '');
       case 'loadError':

@@ -27,7 +27,7 @@ export function WebView({ ref, ...props }: WebViewProps): ReactNode {
 
   return (
     <View style={[{ flex: 1, backgroundColor: 'white' }, props.style]}>
-      <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0, overflow: 'clip' }} />
     </View>
   );
 }

@@ -39,8 +39,8 @@ export interface WebViewProps {
   documentStartScript?: string;
   /** Receives the argument of `window.ReactNativeWebView.postMessage`, from any frame. */
   onMessage?: (data: string) => void;
+  /** Called for links and redirects; on iOS also for `uri` itself, a reload and going back. */
   onShouldStartLoad?: (request: { url: string; isTopFrame: boolean }) => boolean;
-  onLoadStart?: (url: string) => void;
   onLoadProgress?: (fraction: number) => void;
   /** Does not mean success: Android calls it before `onLoadError` for a failed load. */
   onLoadEnd?: (url: string) => void;

@@ -61,11 +61,7 @@ export function WebView({ ref, ...props }: WebViewProps): ReactNode {
     isTopFrame?: boolean;
   }): boolean {
     const isAllowed = props.onShouldStartLoad?.({ url, isTopFrame }) ?? true;
-    if (isAllowed && isTopFrame) {
-      requestedUrlRef.current = url;
-      // The library's onLoadStart comes at commit on Android: after an error, and for pushState too.
-      props.onLoadStart?.(url);
-    }
+    if (isAllowed && isTopFrame) requestedUrlRef.current = url;
     return isAllowed;
   }
 
