@@ -15,7 +15,7 @@ const SOURCE_TYPE_NAMES = {
 };
 
 export function formatPageCount(pageCount: number): string {
-  return pageCount === UNKNOWN_PAGE_COUNT ? 'Protected' : formatCount(pageCount, 'page');
+  return pageCount === UNKNOWN_PAGE_COUNT ? 'Locked' : formatCount(pageCount, 'page');
 }
 
 /** Returns the page count and the size, such as "4 pages · 412 KB". */

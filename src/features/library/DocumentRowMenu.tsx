@@ -7,7 +7,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import type { DocumentListItem } from '@/domain/libraryQuery';
 import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
-import { shareDocument } from '@/services/documents/shareFile';
+import { shareDocument } from '@/services/documents/shareDocument';
 
 import { DocumentActionSheets } from './actions/DocumentActionSheets';
 

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -14,6 +14,7 @@ import { DocumentList } from './DocumentList';
 import { DocumentRowMenu } from './DocumentRowMenu';
 import { LibraryHeader } from './LibraryHeader';
 import { useLibraryTotals } from './libraryQueries';
+import { clearFilter } from './libraryStore';
 import { SelectionBar } from './SelectionBar';
 import { useDocumentSelection } from './useDocumentSelection';
 
@@ -25,6 +26,11 @@ export function LibraryScreen({ navigation }: LibraryScreenProps): ReactNode {
   const [menu, setMenu] = useState<{ document: DocumentListItem; isOpen: boolean } | null>(null);
   const isEmpty = totals?.documentCount === 0;
   const header = <LibraryHeader totals={totals} selection={selection} />;
+
+  // The empty state shows no filter controls, and a leftover filter would hide the next document.
+  useEffect(() => {
+    if (isEmpty) clearFilter();
+  }, [isEmpty]);
 
   return (
     <>

@@ -1,9 +1,7 @@
 import { create } from 'zustand';
 
 import { DEFAULT_SORT_ORDER, type DocumentFilter, type SortOrder } from '@/domain/libraryQuery';
-
-/** The number of rows that the list reads at first, and adds when it nears its end. */
-export const LIBRARY_PAGE_SIZE = 100;
+import { LIBRARY_PAGE_SIZE } from '@/services/documents/searchLibrary';
 
 interface LibraryState {
   filter: DocumentFilter;

@@ -5,6 +5,7 @@ import type { PdfViewHandle } from '@/adapters/views';
 import { Screen } from '@/components/Screen';
 import type { DocumentListItem } from '@/domain/libraryQuery';
 import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
+import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { LinkSheet } from './LinkSheet';
@@ -80,5 +81,6 @@ export function DocumentPages({
 }
 
 const styles = StyleSheet.create({
-  pages: { flex: 1 },
+  // react-native-pdf has no option for a gutter around the pages.
+  pages: { flex: 1, paddingTop: spacing.md, paddingHorizontal: spacing.md },
 });

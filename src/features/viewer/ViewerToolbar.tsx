@@ -4,16 +4,19 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactNode } from 'react';
 
 import { FooterBar } from '@/components/FooterBar';
+import { ListRow } from '@/components/ListRow';
 import { ToolbarItem } from '@/components/ToolbarItem';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import type { DocumentListItem } from '@/domain/libraryQuery';
 import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
 import { printDocument } from '@/services/documents/printDocument';
-import { shareDocument } from '@/services/documents/shareFile';
+import { shareDocument } from '@/services/documents/shareDocument';
 
+import { NotesSheet } from '../annotate/NotesSheet';
 import { DocumentActionSheets } from '../library/actions/DocumentActionSheets';
 import { ToolPickerSheet } from '../tools/ToolPickerSheet';
 
@@ -24,7 +27,12 @@ interface ViewerToolbarProps {
   onSelectPage: (pageNumber: number) => void;
 }
 
-export function ViewerToolbar({ document, password, pageNumber }: ViewerToolbarProps): ReactNode {
+export function ViewerToolbar({
+  document,
+  password,
+  pageNumber,
+  onSelectPage,
+}: ViewerToolbarProps): ReactNode {
   const navigation = useNavigation();
   const services = useServices();
   const { sharing } = useAdapters();
@@ -33,6 +41,11 @@ export function ViewerToolbar({ document, password, pageNumber }: ViewerToolbarP
   const share = useAsyncAction(() => shareDocument(services, sharing, document));
   const print = useAsyncAction(() => printDocument(services, document, password));
   const documentId = document.id;
+
+  function showNotePage(notePageNumber: number): void {
+    closeSheet();
+    onSelectPage(notePageNumber);
+  }
 
   return (
     <>
@@ -56,6 +69,22 @@ export function ViewerToolbar({ document, password, pageNumber }: ViewerToolbarP
       <DocumentActionSheets
         isOpen={openSheet === 'more'}
         document={document}
+        onClose={closeSheet}
+        rows={
+          <ListRow
+            icon={StickyNote}
+            title="Notes"
+            hasChevron
+            hasSeparator
+            onPress={() => setOpenSheet('notes')}
+          />
+        }
+      />
+      <NotesSheet
+        isOpen={openSheet === 'notes'}
+        document={document}
+        password={password}
+        onSelectPage={showNotePage}
         onClose={closeSheet}
       />
     </>

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ModalSheet } from '@/components/ModalSheet';
-import { useAsyncAction } from '@/components/useAsyncAction';
+import { showErrorToast } from '@/components/toasts';
 import type { Label } from '@/domain/library';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
@@ -36,16 +36,17 @@ export function DocumentLabelsSheet({
   const assignedIds = new Set(documentLabels.map(({ id }) => id));
   const [isCreatingLabel, setIsCreatingLabel] = useState(false);
 
-  const toggleLabel = useAsyncAction((labelId: string) =>
-    assignedIds.has(labelId)
+  function toggleLabel(labelId: string): void {
+    const update = assignedIds.has(labelId)
       ? services.labels.removeDocumentLabel(documentId, labelId)
-      : services.labels.addDocumentLabel(documentId, labelId),
-  );
+      : services.labels.addDocumentLabel(documentId, labelId);
+    update.catch(showErrorToast);
+  }
 
   async function createLabel(values: Omit<Label, 'id'>): Promise<void> {
     const label = await services.labels.createLabel(values);
     setIsCreatingLabel(false);
-    toggleLabel.run(label.id);
+    toggleLabel(label.id);
   }
 
   return (
@@ -76,7 +77,7 @@ export function DocumentLabelsSheet({
               title={name}
               isSelected={assignedIds.has(id)}
               hasSeparator={index > 0}
-              onPress={() => toggleLabel.run(id)}
+              onPress={() => toggleLabel(id)}
             />
           ))}
         </Card>
