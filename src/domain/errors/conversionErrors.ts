@@ -13,7 +13,7 @@ export const CONVERSION_ERROR_MESSAGES = {
   captureFailed: 'The page couldn’t be captured. Reload it and try again.',
   snapshotTooLarge:
     'This page is too large to convert. Try Article mode, or keep only part of it in Select mode.',
-  articleTooShort: 'There’s too little text here for Article mode. Use Original mode instead.',
+  articleTooShort: 'This page has too little text for Article mode.',
   printFailed: 'The PDF couldn’t be created. Try again, or try Article mode.',
   interrupted: 'Pagefold was closed before this conversion finished.',
 } as const;

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Screen } from '@/components/Screen';
@@ -47,7 +47,7 @@ export function PagePreview({
   const page = usePageView(source, (url, openAsPage) =>
     openLinkedPdf({ ...job, source: url }, openAsPage),
   );
-  const { client, loader, url, error } = page;
+  const { client, loader, url, error, hasPreviousPage } = page;
   const readyDocumentId = page.isNavigating || error ? undefined : page.document?.id;
 
   const article = useArticlePreview(
@@ -63,12 +63,11 @@ export function PagePreview({
   const selectionRules = selection.rules;
   useJobTracking(job, { url, error, mode, selectionRules });
 
-  const hasPreviousPage = error ? page.document !== null : page.canGoBack;
   useBackHandler(isFocused && hasPreviousPage && !runningTask, () => loader.goBack());
 
-  // The window does not resize for the keyboard, so a field in the page would stay behind it.
+  // An edge-to-edge Android window does not resize for the keyboard; an iOS web view avoids it itself.
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const isTyping = isFocused && keyboardHeight > 0;
+  const isTyping = Platform.OS === 'android' && isFocused && keyboardHeight > 0;
   const showsControls = !error && !isTyping;
   const showsArticle = mode === 'article' && !article.error && !error;
   const isReady = mode === 'article' ? article.uri !== undefined : readyDocumentId !== undefined;
@@ -110,7 +109,14 @@ export function PagePreview({
             </View>
             {showsArticle && <ArticleView uri={article.uri} />}
             {page.progress < 1 && !error && <ProgressLine fraction={page.progress} />}
-            {error && <LoadFailureView job={job} error={error} onRetry={onRetry} />}
+            {error && (
+              <LoadFailureView
+                job={job}
+                error={error}
+                onRetry={onRetry}
+                onShowPage={error.code === 'httpError' ? () => loader.acceptErrorPage() : undefined}
+              />
+            )}
           </View>
           {showsControls && (
             <ModePanel

@@ -1,5 +1,8 @@
 const REPLACED_ELEMENT_SELECTOR = 'img, svg, video, canvas, iframe, input, select, button';
 
+/** A child with this share of its parent's content is the main column, not one of several cards. */
+const MIN_MAIN_HEIGHT_FRACTION = 0.6;
+
 const NORMAL_FLOW_DECLARATIONS = [
   // `relative` keeps the element as the containing block of its positioned descendants.
   'position:relative',
@@ -58,22 +61,29 @@ export function createKeptOverride(element: Element): string {
   return formatDeclarations([...declarations, ...listWidthDeclarations(display)]);
 }
 
-function isSingleColumn(elements: Element[]): boolean {
-  const boxes = elements
-    .map((element) => element.getBoundingClientRect())
-    .filter((box) => box.width > 0 && box.height > 0)
-    .sort((first, second) => first.top - second.top);
-  return boxes.every((box, index) => box.top >= (boxes[index - 1]?.bottom ?? -Infinity) - 1);
+function isSingleColumn(boxes: DOMRect[]): boolean {
+  const sortedBoxes = [...boxes].sort((first, second) => first.top - second.top);
+  return sortedBoxes.every(
+    (box, index) => box.top >= (sortedBoxes[index - 1]?.bottom ?? -Infinity) - 1,
+  );
+}
+
+function hasMainBox(boxes: DOMRect[]): boolean {
+  const totalHeight = boxes.reduce((height, box) => height + box.height, 0);
+  return boxes.some((box) => box.height >= totalHeight * MIN_MAIN_HEIGHT_FRACTION);
 }
 
 /**
  * Returns the override for the parent of a hidden element, or null if it needs none. A grid retains
- * the track of a hidden column, and auto-placement can move the main content into that track.
+ * the track of a hidden column, and auto-placement can move the main content into that track. A
+ * parent that is a block on the phone gets the override too, as it can be a grid at paper width.
  */
 export function createGridOverride(parent: Element, hiddenElements: Set<Element>): string | null {
-  if (getComputedStyle(parent).display !== 'grid') return null;
-  const children = [...parent.children];
-  const remainingChildren = children.filter((child) => !hiddenElements.has(child));
-  if (isSingleColumn(children) || !isSingleColumn(remainingChildren)) return null;
+  if (!['grid', 'block'].includes(getComputedStyle(parent).display)) return null;
+  const remainingBoxes = [...parent.children]
+    .filter((child) => !hiddenElements.has(child))
+    .map((child) => child.getBoundingClientRect())
+    .filter((box) => box.width > 0 && box.height > 0);
+  if (!isSingleColumn(remainingBoxes) || !hasMainBox(remainingBoxes)) return null;
   return formatDeclarations(['display:block']);
 }

@@ -6,24 +6,28 @@ import outlineCss from './outline.inline.css';
 
 const BORDER_WIDTH_PX = 2;
 
+/** Keeps the border clear of text that starts at the element's edge. */
+const OUTSET_PX = 4;
+
 function positionOutline(outline: HTMLElement, nameTag: HTMLElement, target: Element): void {
   const box = target.getBoundingClientRect();
   const { scale = 1, pageTop = window.scrollY } = window.visualViewport ?? {};
   const pageWidth = Math.max(document.documentElement.clientWidth, document.body.scrollWidth);
-  const top = box.top + window.scrollY;
-  const left = Math.max(box.left + window.scrollX, 0);
+  const top = box.top + window.scrollY - OUTSET_PX;
+  const height = box.height + 2 * OUTSET_PX;
+  const left = Math.max(box.left + window.scrollX - OUTSET_PX, 0);
   // An outline around a wide table in a scroll container must not widen the page.
-  const width = Math.min(box.right + window.scrollX, pageWidth) - left;
+  const width = Math.min(box.right + window.scrollX + OUTSET_PX, pageWidth) - left;
 
   outline.style.setProperty('--unit', `${1 / scale}px`);
   Object.assign(outline.style, {
     top: `${top}px`,
     left: `${left}px`,
     width: `${width}px`,
-    height: `${box.height}px`,
+    height: `${height}px`,
   });
   const topAboveOutline = BORDER_WIDTH_PX / scale - nameTag.offsetHeight;
-  nameTag.style.top = `${Math.min(Math.max(topAboveOutline, pageTop - top), box.height)}px`;
+  nameTag.style.top = `${Math.min(Math.max(topAboveOutline, pageTop - top), height)}px`;
   nameTag.style.left = `${Math.min(0, pageWidth - left - nameTag.offsetWidth)}px`;
 }
 

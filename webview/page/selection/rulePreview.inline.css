@@ -5,7 +5,7 @@
   }
 
   [data-pagefold-selection='outside'] {
-    opacity: 0.16 !important;
+    opacity: 0.22 !important;
   }
 
   ::highlight(pagefold-outside) {

@@ -18,8 +18,9 @@ export function ArticleView({ uri }: { uri: string | undefined }): ReactNode {
       {uri === undefined ? (
         <ArticleSkeleton />
       ) : (
+        // On iOS a web view's read access covers one file, so each file gets its own view.
         <WebView
-          key={restartCount}
+          key={`${uri} ${restartCount}`}
           contentType="article"
           uri={uri}
           accessibilityLabel="Article"

@@ -15,6 +15,7 @@ import { Card } from '@/components/Card';
 import { getErrorIcon } from '@/components/errorIcons';
 import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
+import { TextButton } from '@/components/TextButton';
 import { formatJobTitle } from '@/domain/conversionHistory';
 import type { ConversionJob } from '@/domain/conversionJob';
 import { getUserMessage, type AppError } from '@/domain/errors';
@@ -32,9 +33,16 @@ interface LoadFailureViewProps {
   job: ConversionJob;
   error: AppError;
   onRetry: () => void;
+  /** Set if the failed response has a page of its own. */
+  onShowPage?: () => void;
 }
 
-export function LoadFailureView({ job, error, onRetry }: LoadFailureViewProps): ReactNode {
+export function LoadFailureView({
+  job,
+  error,
+  onRetry,
+  onShowPage,
+}: LoadFailureViewProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const { icon, title } = SOURCE_APPEARANCES[job.sourceType];
@@ -90,6 +98,9 @@ export function LoadFailureView({ job, error, onRetry }: LoadFailureViewProps): 
             }
           />
         </Card>
+        {onShowPage && (
+          <TextButton label="Show the page anyway" onPress={onShowPage} style={styles.link} />
+        )}
       </ErrorState>
     </View>
   );
@@ -97,6 +108,7 @@ export function LoadFailureView({ job, error, onRetry }: LoadFailureViewProps): 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  link: { marginVertical: -spacing.md },
   alternative: { paddingHorizontal: spacing.sm },
   badge: {
     paddingVertical: spacing.xs,

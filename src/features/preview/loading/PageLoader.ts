@@ -15,6 +15,8 @@ const ANSWER_TIMEOUT_MS = 1_500;
 
 const INITIAL_PROGRESS = 0.1;
 
+type LoadPhase = 'idle' | 'loading' | 'ended' | 'timedOut' | 'failed' | 'returning';
+
 export interface PageLoadState {
   url: string;
   canGoBack: boolean;
@@ -42,9 +44,10 @@ export class PageLoader {
   readonly store: StoreApi<PageLoadState>;
   private readonly options: PageLoaderOptions;
   private readonly pageKeysByUrl = new Map<string, string>();
-  private phase: 'idle' | 'loading' | 'ended' | 'timedOut' | 'failed' = 'idle';
+  private phase: LoadPhase = 'idle';
   /** Explains a load that ends without a document because its redirect was refused. */
   private refusalError: AppError | null = null;
+  private errorDocumentId?: string;
   private deadlineTimer?: ReturnType<typeof setTimeout>;
   private injectionTimer?: ReturnType<typeof setInterval>;
 
@@ -81,7 +84,13 @@ export class PageLoader {
     if (this.store.getState().error === null) return this.goBackInHistory();
     // A failed navigation leaves either the previous document or an error page in the web view.
     this.store.setState({ isNavigating: true, progress: INITIAL_PROGRESS, error: null });
-    this.awaitAnswer('ended', () => this.goBackInHistory());
+    this.awaitAnswer('returning', () => this.goBackInHistory());
+  }
+
+  /** Accepts the document of an HTTP error response, which can be a sign-in or a bot check. */
+  acceptErrorPage(): void {
+    this.enterPhase('ended');
+    this.injectPageScript();
   }
 
   injectPageScript(): void {
@@ -110,17 +119,20 @@ export class PageLoader {
   }
 
   handleDocumentReady({ documentId, url, hasContent }: PageEvents['documentReady']): void {
-    if (this.phase === 'failed' || /^(about|chrome-error):/.test(url)) return;
     const previousDocument = this.store.getState().document;
     const isSameDocument = previousDocument?.id === documentId;
-    if (this.phase === 'loading' && isSameDocument) return;
+    if (this.phase === 'returning' && !isSameDocument) return this.goBackInHistory(documentId);
+    if (this.phase === 'failed' || /^(about|chrome-error):/.test(url)) return;
+    // The document that is being left answers injections until the next one commits.
+    const isUnchanged = isSameDocument && previousDocument.url === url;
+    if (this.phase === 'loading' && (isUnchanged || documentId === this.errorDocumentId)) return;
     if (this.phase === 'timedOut' && !hasContent) return;
     if (this.phase === 'timedOut' && isSameDocument) {
       this.options.onNavigationError(this.createTimeoutError());
     }
 
     const pageKey = this.resolvePageKey(normalizeDocumentUrl(url), isSameDocument);
-    if (this.phase === 'ended' || this.phase === 'timedOut') this.store.setState({ progress: 1 });
+    if (this.phase !== 'loading' && this.phase !== 'idle') this.store.setState({ progress: 1 });
     this.enterPhase('idle');
     this.store.setState({
       url,
@@ -136,11 +148,6 @@ export class PageLoader {
     this.showError(error);
   }
 
-  handleProcessTermination(): void {
-    this.store.setState({ canGoBack: false, document: null });
-    this.handleLoadError(new AppError('pageCrashed', 'the content process terminated'));
-  }
-
   abortLoad(error: AppError): void {
     this.options.getWebView()?.stopLoading();
     this.handleLoadError(error);
@@ -150,7 +157,8 @@ export class PageLoader {
     this.enterPhase('idle');
   }
 
-  private goBackInHistory(): void {
+  private goBackInHistory(errorDocumentId?: string): void {
+    this.errorDocumentId = errorDocumentId;
     this.startNavigation();
     this.options.getWebView()?.goBack();
   }
@@ -164,7 +172,7 @@ export class PageLoader {
   }
 
   /** The phase outlasts `onNoAnswer`, so the late answer of a busy page still clears the error. */
-  private awaitAnswer(phase: 'ended' | 'timedOut', onNoAnswer: () => void): void {
+  private awaitAnswer(phase: LoadPhase, onNoAnswer: () => void): void {
     this.enterPhase(phase);
     this.deadlineTimer = setTimeout(onNoAnswer, ANSWER_TIMEOUT_MS);
     this.injectPageScript();
@@ -188,7 +196,7 @@ export class PageLoader {
     this.store.setState({ error, isNavigating: false, progress: 1 });
   }
 
-  private enterPhase(phase: typeof this.phase): void {
+  private enterPhase(phase: LoadPhase): void {
     clearTimeout(this.deadlineTimer);
     clearInterval(this.injectionTimer);
     this.phase = phase;

@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { WebViewHandle, WebViewLoadError, WebViewProps } from '@/adapters/views';
+import type {
+  WebViewHandle,
+  WebViewLoadError,
+  WebViewNavigationState,
+  WebViewProps,
+} from '@/adapters/views';
 import { showErrorToast } from '@/components/toasts';
 import { AppError } from '@/domain/errors';
 import { useServices } from '@/runtime/RuntimeProvider';
@@ -27,6 +32,8 @@ interface PageConnection {
 }
 
 export interface PageView extends PageLoadState, Pick<PageConnection, 'client' | 'loader'> {
+  /** Whether `loader.goBack` has a page to return to. */
+  hasPreviousPage: boolean;
   webViewProps: WebViewProps;
 }
 
@@ -95,7 +102,8 @@ export function usePageView(
     return true;
   }
 
-  function handleLoadStart(url: string): void {
+  function handleNavigationState({ url, canGoBack }: WebViewNavigationState): void {
+    loader.store.setState({ canGoBack });
     // Android proceeds with a navigation if the app does not answer within 250 ms.
     const error = /^https?:/i.test(url) && findNavigationError(source, { url, isTopFrame: true });
     if (error) loader.abortLoad(error);
@@ -117,13 +125,14 @@ export function usePageView(
     documentStartScript: pageScript,
     onMessage: (data) => client.receiveMessage(data),
     onShouldStartLoad: handleNavigationRequest,
-    onLoadStart: handleLoadStart,
     onLoadProgress: (fraction) => loader.handleProgress(fraction),
     onLoadEnd: () => loader.handleLoadEnd(),
     onLoadError: (error) => void handleLoadError(error).catch(showErrorToast),
-    onNavigationStateChange: ({ canGoBack }) =>
-      loader.store.setState({ canGoBack: isRemote && canGoBack }),
-    onProcessTerminated: () => loader.handleProcessTermination(),
+    onNavigationStateChange: handleNavigationState,
+    onProcessTerminated: () =>
+      loader.handleLoadError(new AppError('pageCrashed', 'the content process terminated')),
   };
-  return { ...loadState, client, loader, webViewProps };
+  const hasLeftDocument = loadState.document !== null && loadState.document.url !== loadState.url;
+  const hasPreviousPage = isRemote && (loadState.error ? hasLeftDocument : loadState.canGoBack);
+  return { ...loadState, client, loader, hasPreviousPage, webViewProps };
 }

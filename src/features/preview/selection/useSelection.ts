@@ -34,7 +34,9 @@ export function useSelection(
   { isActive, sourceUri, storedRules }: SelectionOptions,
 ): Selection {
   const { client } = page;
-  const { id: documentId, pageKey = sourceUri } = page.document ?? {};
+  const documentId = page.error ? undefined : page.document?.id;
+  const isFailedLink = page.error !== null && page.hasPreviousPage;
+  const pageKey = isFailedLink ? page.url : (page.document?.pageKey ?? sourceUri);
   const { pageAccent, onGradient } = useTheme().colors;
   const [status, setStatus] = useState(INITIAL_STATUS);
   // A history lists every state of a page's rules, oldest first.
