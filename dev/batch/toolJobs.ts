@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { NOT_SMALLER_MESSAGE } from '@/domain/compression';
 import type { LibraryDocument } from '@/domain/library';
 import { listPageNumbers, parsePageRanges } from '@/domain/pageRanges';
+import { openAnnotationDraft, saveAnnotationDraft } from '@/services/annotations/annotationDraft';
 import type { Services } from '@/services/Services';
 import { runInTemporaryDirectory } from '@/services/temporaryFiles';
 import { compressDocument } from '@/services/tools/compressDocument';
@@ -32,6 +33,14 @@ const cropBoxSchema = z.object({
   y: z.number(),
   width: z.number().positive(),
   height: z.number().positive(),
+});
+const annotationSchema = z.object({
+  page: z.int(),
+  kind: z.enum(['ink', 'highlight', 'note']),
+  points: z.array(z.tuple([z.number(), z.number()])),
+  color: z.string(),
+  text: z.string().nullable().default(null),
+  strokeWidth: z.number().nullable().default(null),
 });
 
 /** Opens a copy of the file, as the document picker would supply it. */
@@ -114,6 +123,16 @@ export const TOOL_JOB_HANDLERS: Record<string, BatchJobHandler> = {
 
   protect: createJobHandler({ newPassword: z.string() }, async (services, input, fields) =>
     toOutput(services, await protectDocument(services, { input, ...fields })),
+  ),
+
+  annotate: createJobHandler(
+    { annotations: z.array(annotationSchema) },
+    async (services, input, { annotations }) => {
+      const draft = await openAnnotationDraft(services, input);
+      const additions = annotations.map((fields) => ({ ...fields, id: services.createId() }));
+      const allAnnotations = [...draft.annotations, ...additions];
+      return toOutput(services, await saveAnnotationDraft(services, draft, allAnnotations));
+    },
   ),
 
   exportText: createJobHandler({}, async (services, input) => {

@@ -9,6 +9,8 @@ import type { SizePx } from '@/domain/pageGeometry';
 export interface PdfSource {
   uri: string;
   password?: string;
+  /** The count that the user saw. An edit that finds another one would lose or confuse pages. */
+  expectedPageCount?: number;
 }
 
 /** The size of a page as displayed, after its CropBox and Rotate entries. */

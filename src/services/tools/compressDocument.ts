@@ -6,6 +6,7 @@ import { saveDocument } from '../documents/saveDocument';
 import type { Services } from '../Services';
 import { runInTemporaryDirectory } from '../temporaryFiles';
 import { describeDerivedDocument } from './derivedDocument';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 export interface CompressionResult {
@@ -22,7 +23,7 @@ export function compressDocument(
   return runInTemporaryDirectory(services, async (directoryUri) => {
     const outputUri = `${directoryUri}output.pdf`;
     const engineRequest = { ...toPdfSource(input), level, outputUri };
-    const summary = await services.engine.runOperation('compressPdf', engineRequest, task);
+    const summary = await runToolOperation(services, 'compressPdf', engineRequest, task);
     throwIfCancelled(task?.signal);
     if (!summary) return { originalSizeBytes: input.sizeBytes, document: null };
 

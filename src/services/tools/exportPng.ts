@@ -11,6 +11,7 @@ import {
   type ExportedFile,
   type ExportResult,
 } from './exportedFile';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 /** The share of the progress that rendering takes; the ZIP takes the rest. */
@@ -52,7 +53,7 @@ export async function exportPng(
       const name = formatImageName(input, pageNumber);
       const uri = getEntryUri(directoryUri, name);
       const engineRequest = { ...toPdfSource(input), pageNumber, dpi, outputUri: uri };
-      const image = await services.engine.runOperation('renderPng', engineRequest, { signal });
+      const image = await runToolOperation(services, 'renderPng', engineRequest, { signal });
       images.push({ ...image, pageNumber, uri, name, mimeType: 'image/png' });
       onProgress?.(images.length / pageNumbers.length);
     }

@@ -5,6 +5,7 @@ import type { TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
 import { getEntryUri, runExport, type ExportResult } from './exportedFile';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 interface TextExportRequest {
@@ -26,7 +27,7 @@ export async function exportText(
     const name = `${toSafeFileName(input.title)}.txt`;
     const uri = getEntryUri(directoryUri, name);
     const engineRequest = { ...toPdfSource(input), pageNumbers, outputUri: uri };
-    const summary = await services.engine.runOperation('extractText', engineRequest, task);
+    const summary = await runToolOperation(services, 'extractText', engineRequest, task);
     const sizeBytes = (await services.fileSystem.getFileSize(uri)) ?? 0;
     return { ...summary, file: { uri, name, mimeType: 'text/plain', sizeBytes } };
   });

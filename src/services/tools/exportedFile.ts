@@ -1,7 +1,8 @@
 import type { TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
-import { createTemporaryDirectory } from '../temporaryFiles';
+import { populateTemporaryDirectory } from '../temporaryFiles';
+import { runToolOperation } from './runToolOperation';
 
 /** A temporary file whose name on disk is `name`, so that it can be shared without a copy. */
 export interface ExportedFile {
@@ -22,17 +23,14 @@ export function getEntryUri(directoryUri: string, name: string): string {
 }
 
 /** Runs `writeFiles` with a new temporary directory, which is kept only if it succeeds. */
-export async function runExport<Result>(
+export function runExport<Result>(
   services: Services,
   writeFiles: (directoryUri: string) => Promise<Result>,
 ): Promise<Result & { directoryUri: string }> {
-  const directoryUri = await createTemporaryDirectory(services);
-  try {
-    return { ...(await writeFiles(directoryUri)), directoryUri };
-  } catch (error) {
-    await services.fileSystem.deleteDirectory(directoryUri);
-    throw error;
-  }
+  return populateTemporaryDirectory(services, async (directoryUri) => ({
+    ...(await writeFiles(directoryUri)),
+    directoryUri,
+  }));
 }
 
 interface ZipRequest {
@@ -48,6 +46,6 @@ export async function writeZipFile(
 ): Promise<ExportedFile> {
   const name = `${baseName}.zip`;
   const outputUri = getEntryUri(directoryUri, name);
-  const zip = await services.engine.runOperation('createZip', { entries, outputUri }, task);
+  const zip = await runToolOperation(services, 'createZip', { entries, outputUri }, task);
   return { uri: outputUri, name, mimeType: 'application/zip', sizeBytes: zip.sizeBytes };
 }

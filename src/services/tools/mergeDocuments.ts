@@ -4,6 +4,7 @@ import type { TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
 import { createDerivedDocument } from './derivedDocument';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 /** The first input is the parent of the result. */
@@ -18,6 +19,6 @@ export async function mergeDocuments(
   }
   const sources = inputs.map(toPdfSource);
   return createDerivedDocument(services, { parent, titleSuffix: 'merged', task }, (outputUri) =>
-    services.engine.runOperation('mergePdfs', { sources, outputUri }, task),
+    runToolOperation(services, 'mergePdfs', { sources, outputUri }, task),
   );
 }

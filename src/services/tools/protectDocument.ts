@@ -4,6 +4,7 @@ import type { TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
 import { createDerivedDocument } from './derivedDocument';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 /** `newPassword` replaces the password of an encrypted input. */
@@ -17,6 +18,6 @@ export async function protectDocument(
   const source = toPdfSource(input);
   const derivation = { parent: input, titleSuffix: 'protected', task };
   return createDerivedDocument(services, derivation, (outputUri) =>
-    services.engine.runOperation('encryptPdf', { ...source, newPassword, outputUri }, task),
+    runToolOperation(services, 'encryptPdf', { ...source, newPassword, outputUri }, task),
   );
 }

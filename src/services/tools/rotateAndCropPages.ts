@@ -5,6 +5,7 @@ import type { TaskOptions } from '@/domain/task';
 
 import type { Services } from '../Services';
 import { createDerivedDocument } from './derivedDocument';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 function describeEdits(edits: PageEdit[]): string {
@@ -21,6 +22,6 @@ export async function rotateAndCropPages(
   assertPageNumbers(pageNumbers, input.pageCount);
   const derivation = { parent: input, titleSuffix: describeEdits(edits), task };
   return createDerivedDocument(services, derivation, (outputUri) =>
-    services.engine.runOperation('editPages', { ...toPdfSource(input), edits, outputUri }, task),
+    runToolOperation(services, 'editPages', { ...toPdfSource(input), edits, outputUri }, task),
   );
 }

@@ -12,6 +12,7 @@ import { saveDocuments } from '../documents/saveDocument';
 import type { Services } from '../Services';
 import { runInTemporaryDirectory } from '../temporaryFiles';
 import { createDerivedDocument, describeDerivedDocument } from './derivedDocument';
+import { runToolOperation } from './runToolOperation';
 import { toPdfSource, type ToolInput } from './toolInput';
 
 /** A longer list of ranges is replaced in the title by the page count. */
@@ -41,7 +42,7 @@ async function saveSelectedPages(
   const derivation = { parent: input, titleSuffix, task };
   return createDerivedDocument(services, derivation, async (outputUri) => {
     const engineRequest = { ...toPdfSource(input), selections: [{ pageNumbers, outputUri }] };
-    const { isEncrypted } = await services.engine.runOperation('selectPages', engineRequest, task);
+    const { isEncrypted } = await runToolOperation(services, 'selectPages', engineRequest, task);
     return { pageCount: pageNumbers.length, isEncrypted };
   });
 }
@@ -77,7 +78,7 @@ export async function splitDocument(
       outputUri: `${directoryUri}${index}.pdf`,
     }));
     const engineRequest = { ...toPdfSource(input), selections };
-    const { isEncrypted } = await services.engine.runOperation('selectPages', engineRequest, task);
+    const { isEncrypted } = await runToolOperation(services, 'selectPages', engineRequest, task);
     throwIfCancelled(task?.signal);
 
     const newDocuments = selections.map(({ pageNumbers, outputUri }) => {

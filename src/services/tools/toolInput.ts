@@ -69,8 +69,8 @@ export async function releaseInput(services: Services, input: ToolInput): Promis
   if (!input.document) await services.fileSystem.deleteFile(input.uri);
 }
 
-export function toPdfSource({ uri, password }: ToolInput): PdfSource {
-  return { uri, password };
+export function toPdfSource({ uri, password, pageCount }: ToolInput): PdfSource {
+  return { uri, password, expectedPageCount: pageCount };
 }
 
 /** Returns the password of a PDF made from `inputs`: that of the first encrypted one. */

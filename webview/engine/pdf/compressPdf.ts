@@ -17,7 +17,7 @@ export async function compressPdf(
   reportProgress: ProgressReporter,
 ): Promise<PdfSummary | null> {
   const { bytes, encryption } = await readDecryptedPdf(source);
-  const { document } = await parsePdf({ bytes, encryption });
+  const { document } = await parsePdf({ bytes, encryption }, source.expectedPageCount);
   const pageCount = document.getPageCount();
   await compressImages({ document, bytes }, COMPRESSION_LEVELS[level], reportProgress);
 

@@ -14,10 +14,16 @@ export interface EditablePdf extends PdfFormat {
   document: PDFDocument;
 }
 
-export async function parsePdf({ bytes, encryption }: DecryptedPdf): Promise<EditablePdf> {
+export async function parsePdf(
+  { bytes, encryption }: DecryptedPdf,
+  expectedPageCount?: number,
+): Promise<EditablePdf> {
   try {
     const document = await PDFDocument.load(bytes, { parseSpeed: Infinity, updateMetadata: false });
-    if (document.getPageCount() === 0) throw new Error('pageCount is 0');
+    const pageCount = document.getPageCount();
+    if (pageCount === 0 || (expectedPageCount && pageCount !== expectedPageCount)) {
+      throw new Error(`found pageCount ${pageCount} with expectedPageCount ${expectedPageCount}`);
+    }
     return { document, encryption, usesObjectStreams: containsToken(bytes, 'ObjStm') };
   } catch (error) {
     throw toAppError(error, 'damagedPdf');
@@ -25,7 +31,7 @@ export async function parsePdf({ bytes, encryption }: DecryptedPdf): Promise<Edi
 }
 
 export async function loadPdf(source: PdfSource): Promise<EditablePdf> {
-  return parsePdf(await readDecryptedPdf(source));
+  return parsePdf(await readDecryptedPdf(source), source.expectedPageCount);
 }
 
 export async function savePdf(
