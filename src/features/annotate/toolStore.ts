@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+import { INK_COLORS, STROKE_WIDTHS } from '@/domain/annotation';
+
+export type AnnotationTool = 'pen' | 'highlighter' | 'note' | 'eraser';
+
+export interface ToolSettings {
+  tool: AnnotationTool;
+  penColor: string;
+  highlighterColor: string;
+  strokeWidth: number;
+}
+
+/** The user's choices last until the app closes. */
+export const useToolStore = create<ToolSettings>(() => ({
+  tool: 'pen',
+  penColor: INK_COLORS.Red,
+  highlighterColor: INK_COLORS.Yellow,
+  strokeWidth: STROKE_WIDTHS.Medium,
+}));
