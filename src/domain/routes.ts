@@ -16,7 +16,7 @@ export type ToolId =
 
 export type MainTabParamList = {
   /** `sharedUrl` fills the URL field; `sharedFileUri` starts an import. */
-  Convert: { sharedUrl?: string; sharedFileUri?: string } | undefined;
+  Convert: { sharedUrl?: string; sharedFileUri?: string; opensFilePicker?: boolean } | undefined;
   Library: undefined;
   Tools: undefined;
   Settings: undefined;
@@ -33,7 +33,12 @@ export type RootStackParamList = {
   /** `notices` are shown above the pages, in the user's words. */
   Viewer: { documentId: string; notices?: string[]; password?: string };
   Annotate: { documentId: string; pageNumber?: number; password?: string };
-  Tool: { toolId: ToolId; documentIds?: string[]; password?: string };
+  Tool: {
+    toolId: ToolId;
+    documentIds?: string[];
+    pickedFiles?: { uri: string; name: string }[];
+    password?: string;
+  };
   History: undefined;
   FoldersAndLabels: undefined;
   DefaultLayout: undefined;

@@ -5,8 +5,8 @@ type TemporaryFileServices = Pick<DeviceApis, 'fileSystem' | 'createId'>;
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary/';
 
-/** expo-print and expo-document-picker write their results to these cache directories. */
-const LIBRARY_DIRECTORY_NAMES = ['Print/', 'DocumentPicker/'];
+/** The printer, the picker and incoming shares put their files in these cache directories. */
+const ADAPTER_DIRECTORY_NAMES = ['Print/', 'DocumentPicker/', 'IncomingShares/'];
 
 /** Returns the URI of a new directory, which lasts until it is deleted or the app next starts. */
 export async function createTemporaryDirectory({
@@ -16,6 +16,20 @@ export async function createTemporaryDirectory({
   const directoryUri = `${fileSystem.cacheDirectoryUri}${TEMPORARY_DIRECTORY_NAME}${createId()}/`;
   await translateWriteError(fileSystem, () => fileSystem.createDirectory(directoryUri));
   return directoryUri;
+}
+
+/** Runs `operation` with a new directory, which is deleted only if `operation` fails. */
+export async function populateTemporaryDirectory<Result>(
+  services: TemporaryFileServices,
+  operation: (directoryUri: string) => Promise<Result>,
+): Promise<Result> {
+  const directoryUri = await createTemporaryDirectory(services);
+  try {
+    return await operation(directoryUri);
+  } catch (error) {
+    await services.fileSystem.deleteDirectory(directoryUri);
+    throw error;
+  }
 }
 
 /** Runs `operation` with a new directory, and deletes the directory however it ends. */
@@ -32,7 +46,7 @@ export async function runInTemporaryDirectory<Result>(
 }
 
 export async function purgeTemporaryFiles(fileSystem: FileSystem): Promise<void> {
-  for (const name of [TEMPORARY_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+  for (const name of [TEMPORARY_DIRECTORY_NAME, ...ADAPTER_DIRECTORY_NAMES]) {
     await fileSystem.deleteDirectory(fileSystem.cacheDirectoryUri + name);
   }
 }

@@ -16,7 +16,11 @@ const eventSchemas = {
   ...CAPTURE_EVENT_SCHEMAS,
   ...SELECTION_EVENT_SCHEMAS,
   /** Sent after each injection of the page script, once the document has been parsed. */
-  documentReady: z.object({ documentId: z.string().max(64) }),
+  documentReady: z.object({
+    documentId: z.string().max(64),
+    url: z.string(),
+    hasContent: z.boolean(),
+  }),
 };
 
 export type PageRequests = CaptureRequests & SelectionRequests;

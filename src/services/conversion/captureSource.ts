@@ -6,7 +6,7 @@ import { extractArticle } from '../article/extractArticle';
 import { capturePage } from '../capture/capturePage';
 import { storeResources } from '../capture/storeResources';
 import type { Services } from '../Services';
-import { createTemporaryDirectory } from '../temporaryFiles';
+import { populateTemporaryDirectory } from '../temporaryFiles';
 import type { PageSource } from './loadSource';
 import type { PageClient } from './PageClient';
 
@@ -26,32 +26,27 @@ function addBlockedResourceWarning(capture: PageCapture, source: PageSource): Pa
 }
 
 /** Stores the Preview's page in the job's mode. The caller deletes the result's `directoryUri`. */
-export async function captureSource(
+export function captureSource(
   services: Services,
   { page, job, source }: CaptureRequest,
   task: TaskOptions = {},
 ): Promise<StoredCapture> {
-  const { sourceType, mode } = job;
+  const { sourceType, mode, layout } = job;
   const selectionRules = mode === 'select' ? job.selectionRules : [];
-  const layout = { ...job.layout, ...source.pageRuleLayout };
-  const directoryUri = await createTemporaryDirectory(services);
-  try {
+  return populateTemporaryDirectory(services, async (directoryUri) => {
     let capture = await capturePage(
       services,
-      { page, directoryUri, sourceType, selectionRules, layout },
+      { page, directoryUri, selectionRules, layout },
       createSubtask(task, 0, PAGE_PROGRESS_FRACTION),
     );
     if (mode === 'article') {
       const options = services.settings.getSettings().articleOptions;
       capture = await extractArticle(services, { capture, options }, { signal: task.signal });
     }
-    return await storeResources(
+    return storeResources(
       services,
       { page, capture: addBlockedResourceWarning(capture, source), sourceType },
       createSubtask(task, PAGE_PROGRESS_FRACTION, 1),
     );
-  } catch (error) {
-    await services.fileSystem.deleteDirectory(directoryUri);
-    throw error;
-  }
+  });
 }

@@ -6,7 +6,7 @@ import type { TaskOptions } from '@/domain/task';
 
 import { prepareLocalSource } from '../import/prepareLocalSource';
 import type { Services } from '../Services';
-import { createTemporaryDirectory } from '../temporaryFiles';
+import { populateTemporaryDirectory } from '../temporaryFiles';
 import { importRemotePdf } from './importRemotePdf';
 
 export const LOAD_TIMEOUT_MS = 30_000;
@@ -43,19 +43,21 @@ async function loadRemoteSource(
   };
 }
 
-async function loadLocalSource(
+function loadLocalSource(
   services: Services,
   job: ConversionJob,
   task: TaskOptions,
 ): Promise<PageSource> {
-  const directoryUri = await createTemporaryDirectory(services);
-  try {
+  return populateTemporaryDirectory(services, async (directoryUri) => {
     const { htmlUri, ...details } = await prepareLocalSource(services, { job, directoryUri }, task);
+    // Only a first attempt starts from the file's @page rule; a retry keeps the user's layout.
+    if (details.pageRuleLayout && job.state === 'pending') {
+      await services.jobs.updateJob(job.id, {
+        layout: { ...job.layout, ...details.pageRuleLayout },
+      });
+    }
     return { type: 'page', uri: htmlUri, contentType: 'localPage', directoryUri, ...details };
-  } catch (error) {
-    await services.fileSystem.deleteDirectory(directoryUri);
-    throw error;
-  }
+  });
 }
 
 /** Starts or retries a job. An address that serves a PDF is imported, which completes the job. */
