@@ -1,9 +1,34 @@
 import { chromium, type Browser } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+/** The headless shell comes first, because it opens a page with far less work. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
+
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer for the address bar in every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The argument replaces Playwright's own list, of which these matter here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'MediaRouter',
+  'PaintHolding',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+];
 
 export const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',

@@ -16,7 +16,10 @@ async function createMemoryDatabase(): Promise<DatabaseDriver> {
   sqliteModule ??= requireEsModule<{ default: typeof initializeSqlite }>(
     '@sqlite.org/sqlite-wasm',
   ).default();
-  const database = new (await sqliteModule).oo1.DB();
+  const sqlite = await sqliteModule;
+  // sqlite-wasm logs every SQL error that it also throws.
+  sqlite.config.warn = () => undefined;
+  const database = new sqlite.oo1.DB();
   return { openConnection: () => Promise.resolve(createSqliteConnection(database)) };
 }
 
