@@ -1,4 +1,7 @@
 import type { EngineHandlers } from '@/bridge/engine/engineApi';
 import type { HtmlOperations } from '@/bridge/engine/htmlOperations';
 
-export const htmlHandlers: EngineHandlers<keyof HtmlOperations> = {};
+import { createSnapshot } from './createSnapshot';
+import { listResources } from './listResources';
+
+export const htmlHandlers: EngineHandlers<keyof HtmlOperations> = { listResources, createSnapshot };

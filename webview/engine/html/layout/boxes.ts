@@ -1,0 +1,132 @@
+import { hasInlineStyle, isElement, isText, listFlatChildNodes } from '../../../dom/elements';
+
+/** Layout rounds to fractions of a pixel, and `scrollWidth` and `clientWidth` to whole pixels. */
+export const TOLERANCE_PX = 1.5;
+
+const REPLACED_TAG_PATTERN = /^(img|svg|math|input|select|textarea|progress|meter)$/;
+
+/** A rendered element of the measuring frame, in the flat tree. */
+export interface Box {
+  element: Element & ElementCSSInlineStyle;
+  /** The live computed style. */
+  style: CSSStyleDeclaration;
+  parent: Box | null;
+  children: Box[];
+  /** Whether the box or a descendant has an `overflow` other than `visible`. */
+  containsClippingBox: boolean;
+  /** The element's own text nodes, joined. */
+  ownText: string;
+  /** The length of all the text inside, and of the part of it that is not in a link. */
+  textLength: number;
+  proseLength: number;
+}
+
+export function isReplaced({ element }: Pick<Box, 'element'>): boolean {
+  return REPLACED_TAG_PATTERN.test(element.localName);
+}
+
+function createBox(element: Box['element'], style: CSSStyleDeclaration, parent: Box | null): Box {
+  const box: Box = {
+    element,
+    style,
+    parent,
+    children: [],
+    containsClippingBox: style.overflow !== 'visible' && !isReplaced({ element }),
+    ownText: '',
+    textLength: 0,
+    proseLength: 0,
+  };
+  for (const node of isReplaced(box) ? [] : listFlatChildNodes(element)) {
+    if (isText(node)) box.ownText += node.data;
+    if (!isElement(node) || !hasInlineStyle(node)) continue;
+    const childStyle = getComputedStyle(node);
+    if (childStyle.display === 'none') continue;
+    const child = createBox(node, childStyle, box);
+    box.children.push(child);
+    box.containsClippingBox ||= child.containsClippingBox;
+    box.textLength += child.textLength;
+    box.proseLength += child.proseLength;
+  }
+  box.ownText = box.ownText.trim();
+  box.textLength += box.ownText.length;
+  const isLink = element.localName === 'a' && element.hasAttribute('href');
+  box.proseLength = isLink ? 0 : box.proseLength + box.ownText.length;
+  return box;
+}
+
+export function createBoxTree({ documentElement }: Document): Box {
+  return createBox(documentElement, getComputedStyle(documentElement), null);
+}
+
+/** Lists `box` and its descendants in document order. */
+export function listBoxes(box: Box, boxes: Box[] = []): Box[] {
+  boxes.push(box);
+  for (const child of box.children) listBoxes(child, boxes);
+  return boxes;
+}
+
+/** Lists `box` and its ancestors, nearest first. */
+export function listAncestry(box: Box): Box[] {
+  const boxes: Box[] = [];
+  for (let current: Box | null = box; current; current = current.parent) boxes.push(current);
+  return boxes;
+}
+
+export function getRect({ element }: Box): DOMRect {
+  return element.getBoundingClientRect();
+}
+
+export function isRootOrBody({ element }: Box): boolean {
+  return element.localName === 'html' || element.localName === 'body';
+}
+
+export function isInvisible(box: Box): boolean {
+  return (
+    box.style.visibility !== 'visible' ||
+    listAncestry(box).some(({ style }) => style.opacity === '0')
+  );
+}
+
+/** Returns the fraction of the page's text that `box` holds. Links count little: menus consist of them. */
+export function getTextShare(box: Box): number {
+  const getWeight = ({ proseLength, textLength }: Box): number => proseLength + textLength / 10;
+  return getWeight(box) / getWeight(listAncestry(box).at(-1) ?? box) || 0;
+}
+
+export function holdsMostText(box: Box): boolean {
+  return getTextShare(box) > 0.5;
+}
+
+export type Declarations = Record<string, string>;
+
+export function setStyle({ element }: Pick<Box, 'element'>, declarations: Declarations): void {
+  for (const [property, value] of Object.entries(declarations)) {
+    element.style.setProperty(property, value, 'important');
+  }
+}
+
+/** Computes the style of every item before it sets any, because a read after a write forces a layout. */
+export function updateStyles(
+  boxes: Box[],
+  getDeclarations: (box: Box) => Declarations | null,
+): void {
+  const changes = boxes.map(getDeclarations);
+  boxes.forEach((box, index) => changes[index] && setStyle(box, changes[index]));
+}
+
+/** Takes `box` out of the tree, so that later transforms do not see it. */
+export function detachBox(box: Box): void {
+  const { parent, textLength, proseLength } = box;
+  if (!parent) return;
+  parent.children = parent.children.filter((child) => child !== box);
+  box.parent = null;
+  for (const ancestor of listAncestry(parent)) {
+    ancestor.textLength -= textLength;
+    ancestor.proseLength -= proseLength;
+  }
+}
+
+export function hideBox(box: Box): void {
+  setStyle(box, { display: 'none' });
+  detachBox(box);
+}

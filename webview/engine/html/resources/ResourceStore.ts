@@ -1,0 +1,67 @@
+import type { StoredResource } from '@/domain/capture';
+
+import { isDataUrl, removeFragment } from '../../../dom/urls';
+import { readFileRange, readTextFile } from '../../files';
+
+export interface TextResource {
+  text: string;
+  /** The URL against which the text's own references resolve. */
+  baseUrl: string;
+}
+
+function decodeText(bytes: ArrayBuffer, contentType: string): string {
+  const utf8Text = new TextDecoder().decode(bytes);
+  if (!utf8Text.includes('\uFFFD')) return utf8Text;
+  const [, charset = 'windows-1252'] =
+    /charset="?([\w-]+)/.exec(contentType) ?? /^@charset "([\w-]+)"/.exec(utf8Text) ?? [];
+  try {
+    return new TextDecoder(charset).decode(bytes);
+  } catch {
+    // `charset` names no known encoding.
+    return utf8Text;
+  }
+}
+
+async function decodeDataUrl(url: string): Promise<Blob | null> {
+  try {
+    return await (await fetch(url)).blob();
+  } catch {
+    // The URL is malformed, so the page could not load it either.
+    return null;
+  }
+}
+
+/** Reads data URLs and the stored resources of one capture. */
+export class ResourceStore {
+  private readonly resourcesByUrl = new Map<string, StoredResource>();
+  private readonly textsByUrl = new Map<string, TextResource>();
+
+  async loadIndex(resourceIndexUri: string): Promise<void> {
+    const lines = (await readTextFile(resourceIndexUri)).split('\n').filter(Boolean);
+    for (const resource of lines.map((line) => JSON.parse(line) as StoredResource)) {
+      this.resourcesByUrl.set(resource.url, resource);
+    }
+  }
+
+  /** Returns null if the resource was not stored. */
+  async readBlob(url: string): Promise<Blob | null> {
+    if (isDataUrl(url)) return decodeDataUrl(url);
+    const resource = this.resourcesByUrl.get(removeFragment(url));
+    if (!resource) return null;
+    const bytes = await readFileRange(resource.fileUri, 0, resource.sizeBytes);
+    return new Blob([bytes], { type: resource.contentType });
+  }
+
+  async readText(url: string): Promise<TextResource | null> {
+    const cachedResource = this.textsByUrl.get(url);
+    if (cachedResource) return cachedResource;
+    const blob = await this.readBlob(url);
+    if (!blob) return null;
+    const resource = {
+      text: decodeText(await blob.arrayBuffer(), blob.type),
+      baseUrl: this.resourcesByUrl.get(removeFragment(url))?.responseUrl ?? url,
+    };
+    this.textsByUrl.set(url, resource);
+    return resource;
+  }
+}

@@ -1,0 +1,134 @@
+import type { PageRequests, PageResults } from '@/bridge/page/pageApi';
+import { MAX_CAPTURE_LENGTH, MAX_ELEMENT_COUNT, MAX_RESOURCE_URL_LENGTH } from '@/domain/capture';
+import type { SelectionRule } from '@/domain/conversionJob';
+import { AppError } from '@/domain/errors';
+
+import { listUsedFontKeys } from '../../dom/fontKeys';
+import { createMarkup, serializeDocument } from '../../dom/serializeHtml';
+import { planSelection } from '../selection/planSelection';
+import { suspendSelectionPreview } from '../selection/selectionPreview';
+import { getFrameDocument, listElements } from './listElements';
+import { finishAnimations, readScriptAnimationStyles } from './loading/animations';
+import { isResponsiveImage, loadLazyElements } from './loading/loadLazyElements';
+import { saveScrollPositions } from './loading/scrollPositions';
+import { scrollThroughPage, type ScrollResult } from './loading/scrollThroughPage';
+import { waitForFrame, waitForIdle, waitUntil } from './loading/waitForIdle';
+import { widenViewport } from './loading/widenViewport';
+import { isMonitoringComplete } from './monitor/installMonitors';
+import { isResizeObserved } from './monitor/viewportListeners';
+import { createPageSerializer } from './serializePage';
+import { startTransfer } from './transfers';
+import { createListOverrides } from './transforms/writeVirtualizedRows';
+
+/** Many scripts start at the load event, which one hanging request can delay for ever. */
+const LOAD_EVENT_TIMEOUT_MS = 4000;
+
+/** Longer than the entry animations of common chart libraries. */
+const SETTLE_TIMEOUT_MS = 3000;
+
+const MAX_TITLE_LENGTH = 400;
+
+/** The progress at the start and at the end of scrolling. */
+const SCROLL_START_FRACTION = 0.2;
+const SCROLL_END_FRACTION = 0.9;
+
+type CaptureResult = PageResults['captureDocument'];
+
+interface CaptureTask {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+function assertWithinLimit(name: string, value: number, limit: number): void {
+  if (value > limit) throw new AppError('snapshotTooLarge', `${name} ${value} exceeds ${limit}`);
+}
+
+async function waitForScripts(signal: AbortSignal): Promise<void> {
+  if (document.scripts.length === 0) return;
+  await waitUntil(() => document.readyState === 'complete', LOAD_EVENT_TIMEOUT_MS, signal);
+  await waitForIdle({ minStartTime: 0, timeoutMs: SETTLE_TIMEOUT_MS, signal });
+}
+
+/** The engine lays CSS out again, so only scripts and `srcset` need the wider viewport. */
+function dependsOnViewport(elements: Element[]): boolean {
+  if (!isMonitoringComplete() || isResizeObserved()) return true;
+  return elements.some((element) => isResponsiveImage(element) || getFrameDocument(element));
+}
+
+async function loadDeferredContent({ signal, onProgress }: CaptureTask): Promise<ScrollResult> {
+  onProgress(SCROLL_START_FRACTION);
+  const scrollResult = await scrollThroughPage(listElements(), {
+    serializeRow: (row) => createMarkup(row, createPageSerializer()),
+    signal,
+    onProgress: (fraction) =>
+      onProgress(SCROLL_START_FRACTION + fraction * (SCROLL_END_FRACTION - SCROLL_START_FRACTION)),
+  });
+  await loadLazyElements(listElements(), signal);
+  return scrollResult;
+}
+
+function serializeCapture(
+  selectionRules: SelectionRule[],
+  scrollResult: ScrollResult,
+): CaptureResult {
+  const { revealedStyles, virtualizedLists, truncatedScreenCount } = scrollResult;
+  finishAnimations();
+  const { excludedNodes, styleOverrides, unmatchedRules } = planSelection(selectionRules);
+  const serializer = createPageSerializer({
+    excludedNodes,
+    virtualizedLists,
+    styleOverrides: [
+      readScriptAnimationStyles(),
+      revealedStyles,
+      createListOverrides(virtualizedLists),
+      styleOverrides,
+    ],
+  });
+  const html = serializeDocument(document, serializer);
+  assertWithinLimit('html.length', html.length, MAX_CAPTURE_LENGTH);
+
+  const frames = [...document.querySelectorAll('iframe, frame, object')];
+  const documents = [document, ...frames.flatMap((frame) => getFrameDocument(frame) ?? [])];
+  return {
+    html: startTransfer(html),
+    url: location.href.slice(0, MAX_RESOURCE_URL_LENGTH),
+    title: [...document.title].slice(0, MAX_TITLE_LENGTH).join(''),
+    colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+    usedFontKeys: [...new Set(documents.flatMap(listUsedFontKeys))],
+    unmatchedRuleCount: unmatchedRules.length,
+    truncatedScreenCount,
+  };
+}
+
+/** Loads the page's deferred content at about paper width, serializes it, and restores the page. */
+export async function captureDocument(
+  { viewportWidthPx, selectionRules }: PageRequests['captureDocument'],
+  task: CaptureTask,
+): Promise<CaptureResult> {
+  const { signal } = task;
+  assertWithinLimit('elementCount', document.getElementsByTagName('*').length, MAX_ELEMENT_COUNT);
+  await waitForScripts(signal);
+  // Fonts are requested by layout, which needs the stylesheets.
+  const links = [...document.querySelectorAll<HTMLLinkElement>('link[rel=stylesheet]')];
+  const hasStyles = (): boolean =>
+    document.readyState === 'complete' || links.every((link) => link.sheet);
+  await waitUntil(hasStyles, LOAD_EVENT_TIMEOUT_MS, signal);
+
+  const elements = listElements();
+  const restoreScrollPositions = saveScrollPositions(elements);
+  const restoreSelectionPreview = suspendSelectionPreview();
+  const restoreViewport = dependsOnViewport(elements) ? widenViewport(viewportWidthPx) : null;
+  try {
+    if (restoreViewport) {
+      const minStartTime = performance.now();
+      await waitForFrame();
+      await waitForIdle({ minStartTime, timeoutMs: SETTLE_TIMEOUT_MS, signal });
+    }
+    return serializeCapture(selectionRules, await loadDeferredContent(task));
+  } finally {
+    restoreViewport?.();
+    restoreSelectionPreview();
+    if (restoreViewport) await waitForFrame();
+    restoreScrollPositions();
+  }
+}
