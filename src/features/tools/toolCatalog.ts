@@ -14,7 +14,7 @@ import type { Tone } from '@/theme/colors';
 
 interface ToolDescription {
   title: string;
-  caption: string;
+  caption?: string;
   icon: LucideIcon;
   tone: Tone;
   /** The title of the sheet in which the input documents are chosen. */
@@ -83,7 +83,6 @@ export const TOOLS: Record<ToolId, ToolDescription> = {
   },
   exportText: {
     title: 'Export text',
-    caption: 'Copy or share the words',
     icon: FileText,
     tone: 'warning',
     chooserTitle: 'Choose a PDF to export',
@@ -92,7 +91,6 @@ export const TOOLS: Record<ToolId, ToolDescription> = {
   },
   exportPng: {
     title: 'Export PNG',
-    caption: 'Turn pages into images',
     icon: Image,
     tone: 'warning',
     chooserTitle: 'Choose a PDF to export',
@@ -101,7 +99,6 @@ export const TOOLS: Record<ToolId, ToolDescription> = {
   },
   zip: {
     title: 'Make ZIP',
-    caption: 'Share PDFs as one file',
     icon: FileArchive,
     tone: 'warning',
     chooserTitle: 'Choose PDFs for the ZIP',

@@ -28,10 +28,7 @@ export function ZipOptions({ onRun, ...listProps }: MultipleInputOptionsProps): 
       summary={`${formatCount(inputs.length, 'PDF')} · ${formatSize(sizeBytes)}`}
       notice={
         inputs.some((input) => input.encrypted) && (
-          <InlineNotice
-            icon={LockKeyhole}
-            message="Protected PDFs keep their passwords inside the ZIP."
-          />
+          <InlineNotice icon={LockKeyhole} message="Protected PDFs keep their passwords." />
         )
       }
       footer={

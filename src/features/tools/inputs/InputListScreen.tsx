@@ -1,10 +1,11 @@
+import { FlashList } from '@shopify/flash-list';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
+import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -20,6 +21,9 @@ import { ToolNavigationBar } from '../flow/ToolNavigationBar';
 import { announceMove, getMoveAccessibilityProps } from '../moveAccessibility';
 import { moveItem } from '../moveItem';
 import { InputRow } from './InputRow';
+
+/** react-native-sortables mounts every row, so a longer list is virtualized and cannot be dragged. */
+const MAX_DRAGGABLE_INPUT_COUNT = 50;
 
 interface InputListScreenProps {
   inputs: ToolInput[];
@@ -45,13 +49,16 @@ export function InputListScreen({
   onInputsChange,
 }: InputListScreenProps): ReactNode {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const isVirtualized = inputs.length > MAX_DRAGGABLE_INPUT_COUNT;
+  const isDraggable = inputs.length > 1 && !isVirtualized;
 
   function moveInput(fromIndex: number, toIndex: number): void {
+    if (fromIndex === toIndex) return;
     onInputsChange(moveItem(inputs, fromIndex, toIndex));
     announceMove(toIndex, inputs.length);
   }
 
-  function renderInput({ item, index }: SortableGridRenderItemInfo<ToolInput>): ReactNode {
+  function renderInput({ item, index }: { item: ToolInput; index: number }): ReactElement {
     const controls = (
       <>
         <IconButton
@@ -61,7 +68,7 @@ export function InputListScreen({
           label={`Remove ${item.title}`}
           onPress={() => onInputsChange(inputs.filter((input) => input !== item))}
         />
-        {inputs.length > 1 && (
+        {isDraggable && (
           <Sortable.Handle style={styles.handle}>
             <Icon icon={GripVertical} color="textSecondary" />
           </Sortable.Handle>
@@ -69,7 +76,7 @@ export function InputListScreen({
       </>
     );
     return (
-      <Card>
+      <Card style={styles.card}>
         <InputRow
           input={item}
           control={controls}
@@ -79,42 +86,63 @@ export function InputListScreen({
     );
   }
 
+  const listProps = { data: inputs, keyExtractor: getInputKey, renderItem: renderInput };
+  const listHeader = (
+    <GroupHeading title={summary} caption={isDraggable ? 'Drag to reorder' : undefined} />
+  );
+  const listFooter = (
+    <View style={styles.listFooter}>
+      <Button label="Add PDFs" variant="tinted" icon={Plus} onPress={onChooseInput} />
+      {notice}
+    </View>
+  );
+
   return (
-    <Screen isFullWidth header={<ToolNavigationBar />} footer={footer}>
-      <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <GroupHeading title={summary} caption={inputs.length > 1 ? 'Drag to reorder' : undefined} />
-        <Sortable.Grid
-          data={inputs}
-          keyExtractor={getInputKey}
-          renderItem={renderInput}
-          rowGap={spacing.sm}
-          customHandle
-          dragActivationDelay={0}
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          overDrag="vertical"
-          scrollableRef={scrollViewRef}
-          onDragStart={playLongPressHaptic}
-          onOrderChange={playSelectionHaptic}
-          onDragEnd={({ fromIndex, toIndex }) => moveInput(fromIndex, toIndex)}
+    <Screen
+      isFullWidth
+      header={<ToolNavigationBar />}
+      footer={footer}
+      contentStyle={contentColumnStyle}
+    >
+      {isVirtualized ? (
+        <FlashList
+          {...listProps}
+          ListHeaderComponent={listHeader}
+          ListFooterComponent={listFooter}
+          contentContainerStyle={styles.listContent}
         />
-        <View style={styles.trailingBlocks}>
-          <Button label="Add PDFs" variant="tinted" icon={Plus} onPress={onChooseInput} />
-          {notice}
-        </View>
-      </Animated.ScrollView>
+      ) : (
+        <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.listContent}>
+          {listHeader}
+          <Sortable.Grid
+            {...listProps}
+            customHandle
+            dragActivationDelay={0}
+            dragActivationFailOffset={MIN_TARGET_SIZE}
+            activeItemScale={1.02}
+            inactiveItemOpacity={1}
+            enableActiveItemSnap={false}
+            overDrag="vertical"
+            scrollableRef={scrollViewRef}
+            onDragStart={playLongPressHaptic}
+            onOrderChange={playSelectionHaptic}
+            onDragEnd={({ fromIndex, toIndex }) => moveInput(fromIndex, toIndex)}
+          />
+          {listFooter}
+        </Animated.ScrollView>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumnStyle, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  listContent: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  listFooter: { gap: spacing.lg, marginTop: spacing.xs },
+  card: { marginBottom: spacing.sm },
   handle: {
     width: MIN_TARGET_SIZE,
     height: 2 * MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  trailingBlocks: { gap: spacing.lg, marginTop: spacing.md },
 });

@@ -7,7 +7,7 @@ import {
 
 export type PasswordFieldName = 'password' | 'repeatedPassword';
 
-export type PasswordFormValues = Record<PasswordFieldName, string>;
+type PasswordFormValues = Record<PasswordFieldName, string>;
 
 /** Returns the errors to show, which exclude those that further typing could still correct. */
 export function getVisibleErrors(

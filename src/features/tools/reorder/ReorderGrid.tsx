@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,8 +11,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { ToolInput } from '@/services/tools/toolInput';
 import { spacing } from '@/theme/metrics';
 
+import { clamp } from '../geometry';
 import { getIndexAfterMove } from '../moveItem';
-import { getGridHeight } from '../pages/gridLayout';
+import { getCellOrigin, getGridHeight } from '../pages/gridLayout';
 import { useGridLayout } from '../pages/useGridLayout';
 import { DraggedPage } from './DraggedPage';
 import { ReorderCell } from './ReorderCell';
@@ -73,6 +74,20 @@ export function ReorderGrid({
     onDrop: onMove,
   });
   const draggedPageNumber = pendingMove ? pageOrder[pendingMove.fromIndex] : undefined;
+
+  const scrollCellIntoView = useEffectEvent((index: number) => {
+    const cellTop = gridTop + getCellOrigin(layout, index).y;
+    const y = clamp(scrollOffset.get(), cellTop + rowPitch - viewportHeight, cellTop - gridTop);
+    // An animation over a longer distance would mount every row on the way.
+    scrollViewRef.current?.scrollTo({
+      y,
+      animated: Math.abs(y - scrollOffset.get()) < viewportHeight,
+    });
+  });
+  const selectedIndex = pageOrder.findIndex((pageNumber) => pageNumber === selectedPageNumber);
+  useEffect(() => {
+    if (selectedIndex !== -1) scrollCellIntoView(selectedIndex);
+  }, [selectedIndex, viewportHeight]);
 
   const visibleRowCount = Math.ceil(viewportHeight / rowPitch) + 1;
   const startIndex = (topRowIndex - OVERSCAN_ROW_COUNT) * columnCount;

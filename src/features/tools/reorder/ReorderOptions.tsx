@@ -56,6 +56,15 @@ export function ReorderOptions({ input, isCovered, onRun }: SingleInputOptionsPr
     [applyEdit, pageCount],
   );
 
+  // The grid scrolls to follow a selected page, which would hide the page that was just dropped.
+  const dropPage = useCallback(
+    (fromIndex: number, toIndex: number) => {
+      setSelectedPageNumber(null);
+      movePage(fromIndex, toIndex);
+    },
+    [movePage],
+  );
+
   function deleteSelectedPage(): void {
     applyEdit((order) => order.filter((pageNumber) => pageNumber !== selectedPageNumber));
     setSelectedPageNumber(null);
@@ -114,7 +123,7 @@ export function ReorderOptions({ input, isCovered, onRun }: SingleInputOptionsPr
           </AppText>
         }
         onPagePress={toggleSelection}
-        onMove={movePage}
+        onMove={dropPage}
       />
       <DiscardChangesGuard
         isEnabled={hasChanges && !isCovered}

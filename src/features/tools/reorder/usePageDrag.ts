@@ -23,7 +23,7 @@ const LONG_PRESS_MS = 250;
 /** Limits the distance scrolled after a dropped frame. */
 const MAX_FRAME_DURATION_MS = 50;
 
-export interface PageMove {
+interface PageMove {
   fromIndex: number;
   toIndex: number;
 }
@@ -102,13 +102,15 @@ export function usePageDrag({
         if (!drag || drag.isReleased) return;
         dragState.set({ ...drag, translation: { x: translationX, y: translationY } });
       })
-      .onEnd(() => {
+      .onEnd((_, isSuccessful) => {
         const drag = dragState.get();
         if (!drag || drag.isReleased) return;
-        dragState.set({ ...drag, isReleased: true });
+        const { fromIndex } = drag;
+        const toIndex = isSuccessful ? drag.toIndex : fromIndex;
+        dragState.set({ ...drag, toIndex, isReleased: true });
         liftProgress.set(
           withTiming(0, { duration: durationsMs.fade }, () =>
-            scheduleOnRN(finishDrag, drag.fromIndex, drag.toIndex),
+            scheduleOnRN(finishDrag, fromIndex, toIndex),
           ),
         );
       });

@@ -31,7 +31,7 @@ export function SplitResult({ documents, password }: SplitResultProps): ReactNod
   const title = `Split into ${formatCount(documents.length, 'PDF')}`;
   const message =
     password === undefined
-      ? 'They’re saved in your Library. Tap one to open it.'
+      ? 'They’re saved in your Library.'
       : 'They’re saved in your Library, and stay protected with the same password.';
   useAnnouncement(title);
 
