@@ -5,14 +5,9 @@ import { AppError } from '@/domain/errors';
 import { decodeUrlPath, IMPORT_LIMITS } from '@/domain/importedFile';
 
 import type { Archive, ArchiveMember } from '../archive/openArchive';
+import type { TextResource } from '../html/resources/ResourceStore';
 import { decodeText } from './decodeText';
 import { createSourceUrl, isRemoteUrl, isSelfContained, resolveReference } from './references';
-
-/** The text of a document or stylesheet, and the URL that its references are relative to. */
-export interface TextResource {
-  text: string;
-  url: URL;
-}
 
 /**
  * Resolves a source's references against its archive, if it has one, and never anywhere else. The
@@ -32,14 +27,14 @@ export class SourceResources {
     this.rootDirectories = listAncestorDirectories(entryPath);
   }
 
-  isAvailable(reference: string, baseUrl: URL): boolean {
+  isAvailable(reference: string, baseUrl: string): boolean {
     if (isSelfContained(reference)) return true;
     const url = resolveReference(reference, baseUrl);
     return url !== null && !isRemoteUrl(url) && this.findMember(url) !== undefined;
   }
 
   /** Returns a URL that needs no file or network access, or null if the resource is unavailable. */
-  embedReference(reference: string, baseUrl: URL): string | null {
+  embedReference(reference: string, baseUrl: string): string | null {
     if (isSelfContained(reference)) return reference;
     const url = this.resolveLocalUrl(reference, baseUrl);
     const member = url && this.findMember(url);
@@ -50,21 +45,21 @@ export class SourceResources {
   }
 
   /** Returns null if the resource is unavailable. */
-  async readText(reference: string, baseUrl: URL): Promise<TextResource | null> {
+  async readText(reference: string, baseUrl: string): Promise<TextResource | null> {
     const url = this.resolveLocalUrl(reference, baseUrl);
     if (url?.protocol === 'data:') {
       // Only a malformed data URL rejects, and a browser would skip that resource too.
       const response = await fetch(url).catch(() => null);
-      return response && { text: await response.text(), url: baseUrl };
+      return response && { text: await response.text(), baseUrl };
     }
     const member = url && !isSelfContained(reference) && this.findMember(url);
     if (!member) return null;
     this.reserveBytes(member.sizeBytes);
-    return { text: decodeText(await member.readBytes()), url: createSourceUrl(member.path) };
+    return { text: decodeText(await member.readBytes()), baseUrl: createSourceUrl(member.path) };
   }
 
   /** Returns null for an invalid or remote reference, and adds a remote one to `blockedUrls`. */
-  resolveLocalUrl(reference: string, baseUrl: URL): URL | null {
+  resolveLocalUrl(reference: string, baseUrl: string): URL | null {
     const url = resolveReference(reference, baseUrl);
     if (!url || !isRemoteUrl(url)) return url;
     this.blockedUrls.add(url.host + url.pathname + url.search);

@@ -1,10 +1,11 @@
+import type { TextResource } from '../html/resources/ResourceStore';
 import { findElements, updateAttribute } from './elements';
 import { embedResources, type DocumentContext } from './embedResources';
 import { normalizeDocument } from './normalizeDocument';
 import { prependOfflinePolicy } from './offlinePolicy';
 import { applyPrintStyles } from './printStyles';
 import { resolveReference } from './references';
-import type { SourceResources, TextResource } from './SourceResources';
+import type { SourceResources } from './SourceResources';
 
 /** Also ends a cycle of frames. */
 const MAX_FRAME_DEPTH = 3;
@@ -23,7 +24,7 @@ async function embedFrames(
   for (const frame of findElements(document, 'iframe')) {
     const inlineHtml = frame.getAttribute('srcdoc');
     const page = inlineHtml
-      ? { text: inlineHtml, url: baseUrl }
+      ? { text: inlineHtml, baseUrl }
       : await resources.readText(frame.getAttribute('src') || 'about:blank', baseUrl);
     const frameDocument =
       page && depth <= MAX_FRAME_DEPTH ? await buildDocument(page, resources, depth) : null;
@@ -40,7 +41,7 @@ export async function buildDocument(
 ): Promise<Document> {
   const document = new DOMParser().parseFromString(page.text, 'text/html');
   const baseReference = document.querySelector('base[href]')?.getAttribute('href') ?? '';
-  const baseUrl = resolveReference(baseReference, page.url) ?? page.url;
+  const baseUrl = resolveReference(baseReference, page.baseUrl)?.href ?? page.baseUrl;
   const context = { document, baseUrl, resources };
 
   normalizeDocument(context);

@@ -1,71 +1,51 @@
-import { atRule, type AtRule, type ChildNode, type Root } from 'postcss';
-import parseCss from 'postcss-safe-parser';
-import parseValue from 'postcss-value-parser';
+import { Rule, type Declaration } from 'postcss';
 
 import { hasCssUrl, replaceCssUrls } from '../../dom/cssUrls';
 import { EMPTY_URL } from '../../dom/urls';
-import type { SourceResources, TextResource } from './SourceResources';
+import { parseStylesheet } from '../html/css/parseStylesheet';
+import { isRuleUsed } from '../html/css/ruleUsage';
+import type { TextResource } from '../html/resources/ResourceStore';
+import type { DocumentContext } from './DocumentContext';
+import type { SourceResources } from './SourceResources';
 
-/** Also ends an import cycle. */
-const MAX_IMPORT_DEPTH = 6;
+/** Word and LibreOffice enclose a stylesheet in an HTML comment, which postcss reads as a selector. */
+const HTML_COMMENT_MARKER_PATTERN = /^\s*<!--|-->\s*$/g;
 
-/** Accepts a declaration's value or the text of a `style` attribute. */
-export function embedCssUrls(value: string, baseUrl: URL, resources: SourceResources): string {
+export function embedStyleAttribute(
+  value: string,
+  baseUrl: string,
+  resources: SourceResources,
+): string {
   return replaceCssUrls(value, (url) => resources.embedReference(url, baseUrl) ?? EMPTY_URL);
 }
 
-/** Wraps imported rules in the `layer`, `supports()` and media conditions of their `@import`. */
-function wrapInConditions(rules: ChildNode[], conditions: parseValue.Node[]): ChildNode[] {
-  const [condition, ...remainingConditions] = conditions;
-  if (!condition) return rules;
-  if (condition.type === 'space') return wrapInConditions(rules, remainingConditions);
-  const name = condition.value.toLowerCase();
-  if (name !== 'layer' && name !== 'supports') {
-    return [atRule({ name: 'media', params: parseValue.stringify(conditions) }).append(rules)];
-  }
-  const argument = condition.type === 'function' ? parseValue.stringify(condition.nodes) : '';
-  const params = name === 'supports' ? `(${argument})` : argument;
-  return [atRule({ name, params }).append(wrapInConditions(rules, remainingConditions))];
-}
-
-async function loadImportedRules(
-  importRule: AtRule,
-  baseUrl: URL,
-  resources: SourceResources,
-  depth: number,
-): Promise<ChildNode[]> {
-  const [target, ...conditions] = parseValue(importRule.params).nodes;
-  const reference = target?.type === 'function' ? target.nodes[0]?.value : target?.value;
-  if (!reference || depth > MAX_IMPORT_DEPTH) return [];
-  const stylesheet = await resources.readText(reference, baseUrl);
-  if (!stylesheet) return [];
-  return wrapInConditions((await loadRules(stylesheet, resources, depth)).nodes, conditions);
-}
-
-async function loadRules(
-  { text, url }: TextResource,
-  resources: SourceResources,
-  depth: number,
-): Promise<Root> {
-  const root = parseCss(text);
-  root.walkDecls((declaration) => {
-    declaration.value = embedCssUrls(declaration.value, url, resources);
+/** A missing image of a rule that matches nothing does not count as a blocked resource. */
+function embedDeclaration(
+  declaration: Declaration,
+  { document, baseUrl, resources }: DocumentContext,
+): void {
+  const { parent, value } = declaration;
+  declaration.value = replaceCssUrls(value, (url) => {
+    const isIrrelevant =
+      !resources.isAvailable(url, baseUrl) &&
+      parent instanceof Rule &&
+      !isRuleUsed(parent, [document]);
+    return isIrrelevant ? EMPTY_URL : (resources.embedReference(url, baseUrl) ?? EMPTY_URL);
   });
-  for (const node of [...root.nodes]) {
-    if (node.type !== 'atrule' || node.name.toLowerCase() !== 'import') continue;
-    node.replaceWith(await loadImportedRules(node, url, resources, depth + 1));
-  }
-  return root;
 }
 
-/** Returns the text of a `style` element that holds `stylesheet` and everything it references. */
+/** Returns the text of a `style` element that holds a stylesheet and everything it references. */
 export async function embedStylesheet(
-  stylesheet: TextResource,
-  resources: SourceResources,
+  { text, baseUrl }: TextResource,
+  context: DocumentContext,
 ): Promise<string> {
-  const hasReferences = hasCssUrl(stylesheet.text) || /@import/i.test(stylesheet.text);
-  const css = hasReferences
-    ? (await loadRules(stylesheet, resources, 0)).toString()
-    : stylesheet.text;
+  let css = text.replace(HTML_COMMENT_MARKER_PATTERN, '');
+  if (hasCssUrl(css) || /@import/i.test(css)) {
+    const root = await parseStylesheet({ text: css, baseUrl }, (url) =>
+      context.resources.readText(url, baseUrl),
+    );
+    root.walkDecls((declaration) => embedDeclaration(declaration, context));
+    css = root.toString();
+  }
   return css.replace(/<\/(style)/gi, '<\\/$1');
 }

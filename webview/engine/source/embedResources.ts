@@ -1,15 +1,9 @@
 import { parseSrcset, stringifySrcset, type SrcSetDefinition } from 'srcset';
 
+import type { DocumentContext } from './DocumentContext';
 import { findElements, replaceElement, updateAttribute } from './elements';
-import { embedCssUrls, embedStylesheet } from './embedCss';
+import { embedStyleAttribute, embedStylesheet } from './embedCss';
 import { isSelfContained } from './references';
-import type { SourceResources } from './SourceResources';
-
-export interface DocumentContext {
-  document: Document;
-  baseUrl: URL;
-  resources: SourceResources;
-}
 
 /** Pairs of a selector and an attribute that holds one resource URL. */
 const URL_ATTRIBUTES = [
@@ -20,18 +14,19 @@ const URL_ATTRIBUTES = [
   ['image, feImage', 'xlink:href'],
 ] as const;
 
-async function embedStylesheets({ document, baseUrl, resources }: DocumentContext): Promise<void> {
+async function embedStylesheets(context: DocumentContext): Promise<void> {
+  const { document, baseUrl, resources } = context;
   for (const style of findElements(document, 'style')) {
-    style.textContent = await embedStylesheet({ text: style.textContent, url: baseUrl }, resources);
+    style.textContent = await embedStylesheet({ text: style.textContent, baseUrl }, context);
   }
   for (const link of findElements(document, 'link[rel~=stylesheet i]')) {
     const stylesheet = await resources.readText(link.getAttribute('href') ?? '', baseUrl);
     const style = replaceElement(link, 'style', ['href', 'rel']);
-    if (stylesheet) style.textContent = await embedStylesheet(stylesheet, resources);
+    if (stylesheet) style.textContent = await embedStylesheet(stylesheet, context);
   }
   for (const element of findElements(document, '[style*="url(" i]')) {
     const declarations = element.getAttribute('style') ?? '';
-    element.setAttribute('style', embedCssUrls(declarations, baseUrl, resources));
+    element.setAttribute('style', embedStyleAttribute(declarations, baseUrl, resources));
   }
 }
 

@@ -1,7 +1,7 @@
 import { getMimeType } from '@zip.js/zip.js/mime-types';
 
+import type { DocumentContext } from './DocumentContext';
 import { findElements, replaceElement } from './elements';
-import type { DocumentContext } from './embedResources';
 import { isRemoteUrl, isSelfContained, resolveReference } from './references';
 
 /** `http-equiv` covers refreshes, and policies and encodings that no longer apply. */
@@ -69,9 +69,8 @@ function resolveLinks({ document, baseUrl }: DocumentContext): void {
     const url = resolveReference(link.getAttribute('href') ?? '', baseUrl);
     if (url && isRemoteUrl(url)) {
       link.setAttribute('href', url.href.replace(/^file:/, 'https:'));
-    } else if (url?.protocol === 'file:') {
-      const isSameDocument = url.pathname === baseUrl.pathname && url.hash !== '';
-      link.setAttribute('href', isSameDocument ? url.hash : `#${url.pathname}`);
+    } else if (url?.href.startsWith(`${baseUrl}#`)) {
+      link.setAttribute('href', url.hash);
     }
   }
 }

@@ -70,7 +70,10 @@ export async function prepareSource(
   const { html, archive } = await openSource(request);
   const pagePath = request.entryPath ?? request.fileName ?? '';
   const resources = new SourceResources(archive, pagePath);
-  const document = await buildDocument({ text: html, url: createSourceUrl(pagePath) }, resources);
+  const document = await buildDocument(
+    { text: html, baseUrl: createSourceUrl(pagePath) },
+    resources,
+  );
   const pageRuleLayout = readPageRuleLayout(document);
   addDefaultViewport(document, pageRuleLayout);
 

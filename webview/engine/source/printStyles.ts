@@ -51,7 +51,7 @@ export function readPageRuleLayout(document: Document): PageRuleLayout | undefin
   const pageRules: AtRule[] = [];
   for (const { textContent } of document.querySelectorAll('style')) {
     if (!/@page/i.test(textContent)) continue;
-    parseCss(textContent).walkAtRules(/^page$/i, (rule) => {
+    parseCss(textContent, { map: false }).walkAtRules(/^page$/i, (rule) => {
       if (DOCUMENT_PAGE_NAME_PATTERN.test(rule.params)) pageRules.push(rule);
     });
   }

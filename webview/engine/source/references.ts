@@ -1,10 +1,10 @@
 /** Local sources get `file:` URLs under a virtual root, above which `..` cannot resolve. */
-export function createSourceUrl(path: string): URL {
-  return new URL(`file:///${path.split('/').map(encodeURIComponent).join('/')}`);
+export function createSourceUrl(path: string): string {
+  return new URL(`file:///${path.split('/').map(encodeURIComponent).join('/')}`).href;
 }
 
 /** Returns null if `reference` is not a valid URL. */
-export function resolveReference(reference: string, baseUrl: URL): URL | null {
+export function resolveReference(reference: string, baseUrl: string): URL | null {
   try {
     return new URL(reference, baseUrl);
   } catch {
