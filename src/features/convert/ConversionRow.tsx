@@ -36,6 +36,7 @@ export function ConversionRow({ job, dateText, hasSeparator }: ConversionRowProp
   if (!document) {
     return (
       <RecentRow
+        isDeleted
         title={formatJobTitle(job)}
         caption={`Document deleted · ${dateText}`}
         hasSeparator={hasSeparator}

@@ -29,18 +29,19 @@ export function ConvertScreen({ navigation, route }: ConvertScreenProps): ReactN
   const urlForm = useUrlForm();
   const { state: importState, pickFile, startImport, chooseEntry, closeImport } = useFileImport();
   const { data: hasDraft } = useStorageQuery(['hasDraft'], ({ draft }) => draft.hasDraft());
-  const { sharedUrl, file } = route.params ?? {};
+  const { sharedUrl, sharedFileUri, opensFilePicker } = route.params ?? {};
 
-  const consumeShare = useEffectEvent(() => {
+  const consumeParams = useEffectEvent(() => {
     closeImport();
     if (sharedUrl) urlForm.changeText(sharedUrl);
-    if (file) startImport(file);
+    if (sharedFileUri) startImport({ uri: sharedFileUri });
+    if (opensFilePicker) pickFile();
     // Otherwise a second share of the same link would not change the parameters.
-    navigation.setParams({ sharedUrl: undefined, file: undefined });
+    navigation.replaceParams({});
   });
   useEffect(() => {
-    if (sharedUrl || file) consumeShare();
-  }, [sharedUrl, file]);
+    if (sharedUrl || sharedFileUri || opensFilePicker) consumeParams();
+  }, [sharedUrl, sharedFileUri, opensFilePicker]);
 
   const showsImportStatus = importState.status === 'importing' || importState.status === 'failed';
   useLayoutEffect(() => {

@@ -7,10 +7,8 @@ import { useAsyncAction } from '@/components/useAsyncAction';
 import type { ArchivePage } from '@/bridge/engine/importOperations';
 import { toAppError, type AppError } from '@/domain/errors';
 import { getFileNameFromUri } from '@/domain/importedFile';
-import { useServices } from '@/runtime/RuntimeProvider';
+import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
 import { importFile, type ImportRequest, type ImportResult } from '@/services/import/importFile';
-
-import { useImportPicker } from './useImportPicker';
 
 /** Most imports end sooner, and then no progress screen flashes. */
 const PROGRESS_DELAY_MS = 300;
@@ -38,6 +36,7 @@ interface ActiveImport {
 
 export function useFileImport(): FileImport {
   const services = useServices();
+  const { documentPicker } = useAdapters();
   const navigation = useNavigation();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
   const activeImportRef = useRef<ActiveImport | null>(null);
@@ -92,11 +91,15 @@ export function useFileImport(): FileImport {
     await runImport({ request: { ...request, entryPath }, controller });
   });
 
-  const pickFile = useImportPicker(startImport);
+  const pickAction = useAsyncAction(async () => {
+    // MHTML has no consistent MIME type, so every file is offered and then validated.
+    const [file] = await documentPicker.pickFiles({ mimeType: '*/*', allowsMultiple: false });
+    if (file) startImport(file);
+  });
 
   return {
     state,
-    pickFile,
+    pickFile: pickAction.run,
     startImport,
     chooseEntry: chooseAction.run,
     closeImport,

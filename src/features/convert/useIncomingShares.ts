@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import type { IncomingShare } from '@/adapters/deviceApis';
-import { showToast } from '@/components/toasts';
+import { showErrorToast, showToast } from '@/components/toasts';
 import type { MainTabParamList, RootStackParamList } from '@/domain/routes';
 import { extractUrl } from '@/domain/url';
-import { useAdapters } from '@/runtime/RuntimeProvider';
+import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
+import type { Services } from '@/services/Services';
 
 type ConvertParams = MainTabParamList['Convert'];
 
@@ -19,8 +20,20 @@ const CLOSABLE_ROUTE_NAMES: (keyof RootStackParamList)[] = [
   'Viewer',
 ];
 
+async function hasUnsavedWork(
+  { jobs }: Services,
+  { routes }: NavigationState<RootStackParamList>,
+): Promise<boolean> {
+  const route = routes.findLast(({ name }) => !CLOSABLE_ROUTE_NAMES.includes(name));
+  if (route?.name === 'Preview' && route.params && 'jobId' in route.params) {
+    const job = await jobs.getJob(route.params.jobId);
+    return job !== null && job.selectionRules.length > 0;
+  }
+  return route !== undefined;
+}
+
 function toConvertParams(share: IncomingShare): ConvertParams {
-  if (share.type === 'file') return { file: { uri: share.uri } };
+  if (share.type === 'file') return { sharedFileUri: share.uri };
   const sharedUrl = extractUrl(share.text);
   return sharedUrl === null ? undefined : { sharedUrl };
 }
@@ -30,6 +43,7 @@ function toConvertParams(share: IncomingShare): ConvertParams {
  * deferred until the user returns to the tabs. Call it in the MainTabs screen.
  */
 export function useIncomingShares(): void {
+  const services = useServices();
   const { incomingShares } = useAdapters();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
 
@@ -42,26 +56,29 @@ export function useIncomingShares(): void {
       if (params) navigation.popTo('MainTabs', { screen: 'Convert', params });
     }
 
-    function handleShare(share: IncomingShare): void {
+    async function handleShare(share: IncomingShare): Promise<void> {
       const params = toConvertParams(share);
       if (!params) {
         showToast('There’s no link in the text you shared.', 'error');
         return;
       }
       pendingParams = params;
-      if (navigation.getState().routes.every(({ name }) => CLOSABLE_ROUTE_NAMES.includes(name))) {
-        openPendingShare();
-      } else {
+      if (await hasUnsavedWork(services, navigation.getState())) {
         const subject = share.type === 'file' ? 'File' : 'Link';
         showToast(`${subject} received. It opens when you’ve finished here.`);
+      } else {
+        openPendingShare();
       }
     }
 
     const unsubscribeFromFocus = navigation.addListener('focus', openPendingShare);
-    const unsubscribeFromShares = incomingShares.subscribe(handleShare);
+    const unsubscribeFromShares = incomingShares.subscribe(
+      (share) => void handleShare(share).catch(showErrorToast),
+      showErrorToast,
+    );
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromShares();
     };
-  }, [incomingShares, navigation]);
+  }, [incomingShares, navigation, services]);
 }
