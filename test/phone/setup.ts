@@ -14,12 +14,13 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// Skia's own mock needs CanvasKit. Each component becomes a host component of the same name.
-jest.mock('@shopify/react-native-skia', () =>
-  Object.fromEntries(
-    ['Canvas', 'Circle', 'Group', 'Path', 'Rect'].map((name) => [name, `Skia${name}`]),
+// Skia's own mock needs CanvasKit. This one has the real enums, and a host component per component.
+jest.mock('@shopify/react-native-skia', () => ({
+  ...jest.requireActual<object>('@shopify/react-native-skia/lib/commonjs/skia/types'),
+  ...Object.fromEntries(
+    ['Canvas', 'Group', 'Image', 'Path', 'Picture'].map((name) => [name, `Skia${name}`]),
   ),
-);
+}));
 
 // FlashList's own jestSetup refers to an export that this version lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
