@@ -12,19 +12,14 @@ import { finishAnimations, readScriptAnimationStyles } from './loading/animation
 import { isResponsiveImage, loadLazyElements } from './loading/loadLazyElements';
 import { saveScrollPositions } from './loading/scrollPositions';
 import { scrollThroughPage, type ScrollResult } from './loading/scrollThroughPage';
-import { waitForFrame, waitForIdle, waitUntil } from './loading/waitForIdle';
+import { waitForFrame, waitForIdle } from './loading/waitForIdle';
+import { waitForPageLoad } from './loading/waitForPageLoad';
 import { widenViewport } from './loading/widenViewport';
 import { isMonitoringComplete } from './monitor/installMonitors';
 import { isResizeObserved } from './monitor/viewportListeners';
 import { createPageSerializer } from './serializePage';
 import { startTransfer } from './transfers';
 import { createListOverrides } from './transforms/writeVirtualizedRows';
-
-/** Many scripts start at the load event, which one hanging request can delay for ever. */
-const LOAD_EVENT_TIMEOUT_MS = 4000;
-
-/** Longer than the entry animations of common chart libraries. */
-const SETTLE_TIMEOUT_MS = 3000;
 
 const MAX_TITLE_LENGTH = 400;
 
@@ -41,12 +36,6 @@ interface CaptureTask {
 
 function assertWithinLimit(name: string, value: number, limit: number): void {
   if (value > limit) throw new AppError('snapshotTooLarge', `${name} ${value} exceeds ${limit}`);
-}
-
-async function waitForScripts(signal: AbortSignal): Promise<void> {
-  if (document.scripts.length === 0) return;
-  await waitUntil(() => document.readyState === 'complete', LOAD_EVENT_TIMEOUT_MS, signal);
-  await waitForIdle({ minStartTime: 0, timeoutMs: SETTLE_TIMEOUT_MS, signal });
 }
 
 /** The engine lays CSS out again, so only scripts and `srcset` need the wider viewport. */
@@ -73,6 +62,8 @@ function serializeCapture(
 ): CaptureResult {
   const { revealedStyles, virtualizedLists, truncatedScreenCount } = scrollResult;
   finishAnimations();
+  // Fonts are requested by layout, which a page without scripts may not have had yet.
+  document.documentElement.getBoundingClientRect();
   const { excludedNodes, styleOverrides, unmatchedRules } = planSelection(selectionRules);
   const serializer = createPageSerializer({
     excludedNodes,
@@ -107,12 +98,7 @@ export async function captureDocument(
 ): Promise<CaptureResult> {
   const { signal } = task;
   assertWithinLimit('elementCount', document.getElementsByTagName('*').length, MAX_ELEMENT_COUNT);
-  await waitForScripts(signal);
-  // Fonts are requested by layout, which needs the stylesheets.
-  const links = [...document.querySelectorAll<HTMLLinkElement>('link[rel=stylesheet]')];
-  const hasStyles = (): boolean =>
-    document.readyState === 'complete' || links.every((link) => link.sheet);
-  await waitUntil(hasStyles, LOAD_EVENT_TIMEOUT_MS, signal);
+  await waitForPageLoad(signal);
 
   const elements = listElements();
   const restoreScrollPositions = saveScrollPositions(elements);
@@ -122,7 +108,7 @@ export async function captureDocument(
     if (restoreViewport) {
       const minStartTime = performance.now();
       await waitForFrame();
-      await waitForIdle({ minStartTime, timeoutMs: SETTLE_TIMEOUT_MS, signal });
+      await waitForIdle({ minStartTime, signal });
     }
     return serializeCapture(selectionRules, await loadDeferredContent(task));
   } finally {

@@ -16,11 +16,14 @@ const QUIET_PERIOD_MS = 40;
 
 const REQUEST_TIMEOUT_MS = 8000;
 
+/** Longer than the entry animations of common chart libraries. */
+const DEFAULT_TIMEOUT_MS = 3000;
+
 interface IdleOptions {
   /** Requests and timers that started before this time are ignored. */
   minStartTime: number;
   /** How long to wait for timers and changes, counted from the end of the last request. */
-  timeoutMs: number;
+  timeoutMs?: number;
   signal: AbortSignal;
 }
 
@@ -49,7 +52,11 @@ export async function waitUntil(
 }
 
 /** Waits at least one frame, and then until requests, short timers and changes have ceased. */
-export async function waitForIdle({ minStartTime, timeoutMs, signal }: IdleOptions): Promise<void> {
+export async function waitForIdle({
+  minStartTime,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  signal,
+}: IdleOptions): Promise<void> {
   const startTime = performance.now();
   let deadline = startTime + timeoutMs;
   let isIdle = false;

@@ -7,7 +7,7 @@ const MAX_REQUEST_AGE_MS = 8000;
 const MAX_TIMER_DELAY_MS = 1000;
 
 /** A timer with more timers than this as its ancestors is a loop. */
-const MAX_TIMER_DEPTH = 2;
+const MAX_TIMER_DEPTH = 3;
 
 const pendingRequests = new Set<{ startTime: number }>();
 const timerStartTimes = new Map<unknown, number>();

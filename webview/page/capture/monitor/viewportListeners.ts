@@ -6,15 +6,11 @@ let hasResizeListener = false;
 
 /** Records which parts of the page have scripts that depend on the scroll position or the width. */
 export function monitorViewportListeners(): void {
-  observeMethod(
-    EventTarget.prototype,
-    'addEventListener',
-    (target: EventTarget | undefined, [type]) => {
-      // The receiver of a bare `addEventListener()` call is undefined.
-      if (type === 'scroll' || type === 'scrollend') scrollListenerTargets.add(target ?? window);
-      if (type === 'resize' || target instanceof MediaQueryList) hasResizeListener = true;
-    },
-  );
+  observeMethod(EventTarget.prototype, 'addEventListener', (target, [type]) => {
+    // The receiver of a bare `addEventListener()` call is undefined.
+    if (type === 'scroll' || type === 'scrollend') scrollListenerTargets.add(target ?? window);
+    if (type === 'resize' || target instanceof MediaQueryList) hasResizeListener = true;
+  });
   observeMethod(MediaQueryList.prototype, 'addListener', () => (hasResizeListener = true));
   observeMethod(ResizeObserver.prototype, 'observe', () => (hasResizeListener = true));
   observeMethod(IntersectionObserver.prototype, 'observe', (_observer, [target]) => {
