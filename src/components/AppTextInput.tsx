@@ -1,10 +1,12 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useState, type Ref, type ReactNode } from 'react';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useEffect, useImperativeHandle, useState, type Ref, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/theme/metrics';
 import { typography, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
+
+import { SheetPhaseContext } from './SheetPhaseContext';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,7 +20,7 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
-  const isInsideSheet = useBottomSheetInternal(true) !== null;
+  const isInsideSheet = use(SheetPhaseContext) !== null;
   const Input = isInsideSheet ? SheetTextInput : TextInput;
   // iOS misaligns the text of a single-line input that has a lineHeight.
   const { lineHeight, ...fontStyle } = typography[variant];
@@ -42,10 +44,9 @@ export function AppTextInput({
   );
 }
 
-// A sheet's portal delivers `value` one commit late, which would revert each keystroke and move the
-// cursor. The local copy changes in the same commit as the native text.
 function SheetTextInput({
   ref,
+  autoFocus,
   value,
   onChangeText,
   ...inputProps
@@ -53,6 +54,14 @@ function SheetTextInput({
   const [input, setInput] = useState<TextInput | null>();
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input ?? null, [input]);
 
+  // Focusing a field that is still off screen scrolls its ancestors and interrupts the animation.
+  const isSheetOpen = use(SheetPhaseContext) === 'open';
+  useEffect(() => {
+    if (autoFocus && isSheetOpen) input?.focus();
+  }, [autoFocus, isSheetOpen, input]);
+
+  // A sheet's portal delivers `value` one commit late, which would revert each keystroke and move the
+  // cursor. The local copy changes in the same commit as the native text.
   const [localValue, setLocalValue] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {

@@ -107,6 +107,6 @@ function Tag({ name, marker }: { name: string; marker: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
   tags: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tag: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  tag: { flexShrink: 1, minWidth: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   tagName: { flexShrink: 1 },
 });

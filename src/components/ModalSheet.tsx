@@ -1,33 +1,64 @@
-import { useState, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { memo, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { durationsMs } from '@/theme/motion';
 
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetPresenter } from './SheetPresenter';
+import { useBackHandler } from './useBackHandler';
 
 interface ModalSheetProps extends SheetContentProps {
   isOpen: boolean;
 }
 
+const ContentFrozenWhileClosing = memo<ModalSheetProps>(
+  SheetContent,
+  (_, nextProps) => !nextProps.isOpen,
+);
+
 /**
  * A bottom sheet. `onClose` is called only when the user dismisses it. Its children mount anew at each
  * opening and keep their last props while it closes. They render in a portal outside the screen, so
  * they must take navigation and route values as props.
+ *
+ * It does not use BottomSheetModal, which stays mounted if a render coincides with its dismissal.
  */
-export function ModalSheet({ isOpen, ...contentProps }: ModalSheetProps): ReactNode {
-  const [presentation, setPresentation] = useState({ isOpen: false, count: 0 });
+export function ModalSheet(props: ModalSheetProps): ReactNode {
+  const { isOpen, isFullHeight = false, onClose } = props;
+  const isMotionReduced = useReducedMotion();
+  const [presentation, setPresentation] = useState({ isOpen, isClosing: false, openingCount: 0 });
   if (isOpen !== presentation.isOpen) {
-    setPresentation({ isOpen, count: presentation.count + Number(isOpen) });
+    setPresentation({
+      isOpen,
+      isClosing: !isOpen && !isMotionReduced,
+      openingCount: presentation.openingCount + Number(isOpen),
+    });
   }
-  if (presentation.count === 0) return null;
+  useBackHandler(isOpen, onClose);
 
-  // BottomSheetModal ignores present() while it is closing, so each opening has its own instance.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!presentation.isClosing) return undefined;
+    const timeoutId = setTimeout(
+      () => setPresentation({ ...presentation, isClosing: false }),
+      durationsMs.sheetClose,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [presentation]);
+
+  if (!isOpen && !presentation.isClosing) return null;
   return (
-    <SheetPresenter
-      key={presentation.count}
-      isOpen={isOpen}
-      isFullHeight={contentProps.isFullHeight ?? false}
-      onClose={contentProps.onClose}
-    >
-      <SheetContent {...contentProps} />
-    </SheetPresenter>
+    <Portal key={presentation.openingCount}>
+      <SheetPresenter isOpen={isOpen} isFullHeight={isFullHeight} onClose={onClose}>
+        <ContentFrozenWhileClosing {...props} />
+      </SheetPresenter>
+    </Portal>
   );
 }

@@ -1,105 +1,96 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 import { durationsMs } from '@/theme/motion';
 
-import { useBackHandler } from './useBackHandler';
+import { useSheetRegistration } from './SheetHost';
+import { SheetPhaseContext } from './SheetPhaseContext';
 
 const MAX_SHEET_WIDTH = 560;
+const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['88%'];
 const OPEN_ANIMATION = { duration: durationsMs.sheetOpen, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: durationsMs.sheetClose, easing: Easing.out(Easing.cubic) };
 
 interface SheetPresenterProps {
+  /** Starts true, and becomes false once for the closing animation. */
   isOpen: boolean;
   isFullHeight: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** Drives one opening and closing of BottomSheetModal, whose interface is imperative. */
+/** The backdrop, frame and gestures of a ModalSheet. */
 export function SheetPresenter({
   isOpen,
   isFullHeight,
   onClose,
   children,
 }: SheetPresenterProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
-  const sheetRef = useRef<BottomSheetModal>(null);
-  useBackHandler(isOpen, onClose);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [openPhase, setOpenPhase] = useState<'opening' | 'open'>('opening');
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: clamp(animatedIndex.get() - CLOSED_INDEX, 0, 1),
+  }));
 
-  // A layout effect runs before the portal's update, so a closing sheet keeps its last content.
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    if (isOpen) sheetRef.current?.present();
-    else sheetRef.current?.dismiss(CLOSE_ANIMATION);
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose(CLOSE_ANIMATION);
   }, [isOpen]);
 
-  // onDismiss also follows a programmatic close, by which time the caller may have opened another sheet.
-  const onUserDismissRef = useRef<(() => void) | null>(null);
-  useLayoutEffect(() => {
-    onUserDismissRef.current = isOpen ? onClose : null;
-    return () => {
-      onUserDismissRef.current = null;
-    };
-  }, [isOpen, onClose]);
-  const handleDismiss = useCallback(() => onUserDismissRef.current?.(), []);
-
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      // The defaults merge the whole sheet into one screen reader element.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      animationConfigs={OPEN_ANIMATION}
-      enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      topInset={insets.top + spacing.sm}
-      keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onDismiss={handleDismiss}
-      style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_SHEET_WIDTH) / 2) }}
+    <View
+      accessibilityViewIsModal
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
     >
-      {children}
-    </BottomSheetModal>
-  );
-}
-
-function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Closes the sheet"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, styles.backdrop]}
-    />
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        // The defaults merge the whole sheet into one screen reader element.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={OPEN_ANIMATION}
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.sm}
+        keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        enablePanDownToClose
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onChange={(index) => index > CLOSED_INDEX && setOpenPhase('open')}
+        // After a programmatic close, the caller may already have opened another sheet.
+        onClose={isOpen ? onClose : undefined}
+        style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_SHEET_WIDTH) / 2) }}
+      >
+        <SheetPhaseContext value={isOpen ? openPhase : 'closing'}>{children}</SheetPhaseContext>
+      </BottomSheet>
+    </View>
   );
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const styles = useStyles();
-  return <View style={[style, styles.background]} />;
+  return <View style={[style, styles.background, styles.inert]} />;
 }
 
 function SheetHandle(): ReactNode {
@@ -112,12 +103,12 @@ function SheetHandle(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  inert: { pointerEvents: 'none' },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    pointerEvents: 'none',
   },
   handleArea: { alignItems: 'center', paddingVertical: spacing.sm },
   handle: {

@@ -49,6 +49,8 @@ export function Slider({
           maximumValue={maximum}
           step={step}
           tapToSeek
+          // With a size, iOS draws a plain image as the thumb instead of one with a shadow.
+          thumbSize={THUMB_SIZE}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
+import { SheetHost } from '@/components/SheetHost';
 import type { RootStackParamList } from '@/domain/routes';
 import { AnnotateScreen } from '@/features/annotate/AnnotateScreen';
 import { HistoryScreen } from '@/features/convert/HistoryScreen';
@@ -31,7 +31,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="MainTabs" component={MainTabs} />
           <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />
@@ -50,7 +50,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Annotate" component={AnnotateScreen} />
           </Stack.Group>
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }
