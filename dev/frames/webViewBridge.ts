@@ -51,7 +51,8 @@ function installBridge(): void {
     attributeFilter: ['content'],
   });
   postDocumentState('commit');
-  runScript(window.name.slice(FRAME_NAME_PREFIX.length));
+  const documentStartScript = window.name.slice(FRAME_NAME_PREFIX.length);
+  if (documentStartScript) runScript(documentStartScript);
 }
 
 const { event: serializedEvent, isEmpty } = document.currentScript?.dataset ?? {};

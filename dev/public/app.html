@@ -24,6 +24,8 @@
       outline: none;
     }
   </style>
-  <div id="root"></div>
+  <div id="root">
+    <p style="margin: auto; color: gray; font: 15px system-ui">Bundling the app…</p>
+  </div>
   <script src="/app.js"></script>
 </html>

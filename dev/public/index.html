@@ -60,6 +60,8 @@
       iframe {
         width: 390px;
         height: min(844px, 100dvh - 32px);
+        box-sizing: border-box;
+        padding-top: 12px;
         border-radius: 24px;
         box-shadow: 0 6px 20px #0f172a22;
       }

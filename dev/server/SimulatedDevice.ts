@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -65,7 +66,7 @@ export class SimulatedDevice {
     await fs.writeFile(fileUrl, content);
   }
 
-  deleteStorage(): Promise<void> {
-    return this.apis.fileSystem.deleteDirectory(this.rootUri);
+  deleteStorage(): void {
+    rmSync(new URL(this.rootUri), { recursive: true, force: true, maxRetries: 2 });
   }
 }

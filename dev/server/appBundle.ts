@@ -1,3 +1,5 @@
+import type { Server } from 'node:http';
+import { connect } from 'node:net';
 import path from 'node:path';
 
 import { serveStatic } from '@hono/node-server/serve-static';
@@ -38,26 +40,46 @@ export function buildStaticBundle(): void {
   );
 }
 
+function createScriptResponse(source: string): Response {
+  return new Response(source, { headers: { 'content-type': 'text/javascript' } });
+}
+
 /** A browser ignores the body of a failed script, so a build error becomes a script that throws it. */
 async function fetchMetroBundle(bundleUrl: string): Promise<Response> {
   const response = await proxy(bundleUrl, { headers: { 'accept-encoding': 'identity' } });
   if (response.ok) return response;
   const message = `Metro responded with status ${response.status}: ${await response.text()}`;
-  return new Response(`throw new Error(${JSON.stringify(message)});`, {
-    headers: { 'content-type': 'text/javascript' },
-  });
+  return createScriptResponse(`throw new Error(${JSON.stringify(message)});`);
 }
 
 export function createBundleRoutes(source: BundleSource): Hono {
   const routes = new Hono();
   if (source.type === 'static') return routes.use(serveStatic({ root: OUTPUT_DIRECTORY }));
 
-  const { metroUrl, isDevelopment } = source;
-  const query = `platform=web&dev=${isDevelopment}&minify=false&lazy=false`;
-  routes.get('/app.js', () => fetchMetroBundle(`${metroUrl}/dev/index.bundle?${query}`));
-  routes.get('/assets/*', (context) => {
-    const { pathname, search } = new URL(context.req.url);
-    return proxy(metroUrl + pathname + search);
+  const bundlePath = `/dev/index.bundle?platform=web&dev=${source.isDevelopment}&minify=false&lazy=false`;
+  // Fast Refresh identifies the bundle by the URL of its script element.
+  routes.get('/app.js', () =>
+    createScriptResponse(`document.write('<script src="${bundlePath}"></script>');`),
+  );
+  routes.get('/dev/index.bundle', () => fetchMetroBundle(source.metroUrl + bundlePath));
+  routes.on(['GET', 'POST'], ['/assets/*', '/symbolicate'], ({ req: { url, raw } }) => {
+    const { pathname, search } = new URL(url);
+    return proxy(source.metroUrl + pathname + search, { raw, headers: {} });
   });
   return routes;
+}
+
+/** Connects the app's Fast Refresh and reload WebSockets to Metro. */
+export function forwardMetroSockets(server: Server, appOrigin: string, metroUrl: string): void {
+  const { hostname, port, host, origin } = new URL(metroUrl);
+  server.on('upgrade', (request, appSocket) => {
+    if (request.headers.origin !== appOrigin) return void appSocket.destroy();
+    const headerLines = Object.entries({ ...request.headers, host, origin }).map(
+      ([name, value]) => `${name}: ${String(value)}\r\n`,
+    );
+    const metroSocket = connect(Number(port), hostname);
+    metroSocket.write(`GET ${request.url} HTTP/1.1\r\n${headerLines.join('')}\r\n`);
+    appSocket.on('error', () => metroSocket.destroy()).pipe(metroSocket);
+    metroSocket.on('error', () => appSocket.destroy()).pipe(appSocket);
+  });
 }

@@ -8,7 +8,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type Handler, type MiddlewareHandler } from 'hono';
 
 import { PROJECT_DIRECTORY } from '../expoCli';
-import { createBundleRoutes, type BundleSource } from './appBundle';
+import { createBundleRoutes, forwardMetroSockets, type BundleSource } from './appBundle';
 import { FrameRegistry } from './FrameRegistry';
 import { serveFrameScript } from './frameScripts';
 import { createServerApi, type ServerApi } from './serverApi';
@@ -99,8 +99,10 @@ export async function startStandInServer({
   const handleRequest = getRequestListener(routes.fetch, { overrideGlobalObjects: false });
   const server = createServer((request, response) => void handleRequest(request, response));
   await once(server.listen(port, '127.0.0.1'), 'listening');
+  const origin = `http://localhost:${(server.address() as AddressInfo).port}`;
+  if (bundleSource.type === 'metro') forwardMetroSockets(server, origin, bundleSource.metroUrl);
   return {
-    origin: `http://localhost:${(server.address() as AddressInfo).port}`,
+    origin,
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

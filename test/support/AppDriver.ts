@@ -138,7 +138,7 @@ export class AppDriver {
   async close() {
     await this.page.close();
     await this.server.close();
-    await this.device.deleteStorage();
+    this.device.deleteStorage();
   }
 
   private async deliverShare(share: IncomingShare) {
