@@ -13,7 +13,7 @@ import type { LibraryDocument } from '@/domain/library';
 
 import { openServices, type Services } from '../Services';
 import { saveDocument } from './saveDocument';
-import { shareDocument } from './shareFile';
+import { shareDocument } from './shareDocument';
 
 const LARGE_TEXT = 'x'.repeat(500_000);
 
