@@ -10,7 +10,7 @@ import { suspendSelectionPreview } from '../selection/selectionPreview';
 import { getFrameDocument, listElements } from './listElements';
 import { finishAnimations, readScriptAnimationStyles } from './loading/animations';
 import { isResponsiveImage, loadLazyElements } from './loading/loadLazyElements';
-import { saveScrollPositions } from './loading/scrollPositions';
+import { isScrolled, saveScrollPositions } from './loading/scrollPositions';
 import { scrollThroughPage, type ScrollResult } from './loading/scrollThroughPage';
 import { waitForFrame, waitForIdle } from './loading/waitForIdle';
 import { waitForPageLoad } from './loading/waitForPageLoad';
@@ -101,7 +101,7 @@ export async function captureDocument(
   await waitForPageLoad(signal);
 
   const elements = listElements();
-  const restoreScrollPositions = saveScrollPositions(elements);
+  const restoreScrollPositions = saveScrollPositions(elements.filter(isScrolled));
   const restoreSelectionPreview = suspendSelectionPreview();
   const restoreViewport = dependsOnViewport(elements) ? widenViewport(viewportWidthPx) : null;
   try {

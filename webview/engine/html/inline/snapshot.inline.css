@@ -9,6 +9,7 @@
     animation-iteration-count: 1 !important;
     animation-timeline: auto !important;
     transition: none !important;
+    content-visibility: visible !important;
     scrollbar-width: none !important;
     /* iOS omits backgrounds for any other value. */
     -webkit-print-color-adjust: exact !important;

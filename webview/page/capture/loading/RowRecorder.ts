@@ -11,7 +11,8 @@ const MIN_VIRTUALIZED_HEIGHT_RATIO = 1.05;
 export interface RecordedRow {
   /** Relative to the scroller's content. */
   rect: DOMRect;
-  text: string;
+  /** Differs when a list reuses the element for another row. */
+  contentKey: string;
   markup: ElementMarkup;
 }
 
@@ -20,6 +21,11 @@ export type VirtualizedLists = Map<Element, RecordedRow[]>;
 
 function getSlotKey({ top, left }: DOMRect): string {
   return [top, left].map((position) => Math.round(position / POSITION_TOLERANCE_PX)).join();
+}
+
+function getContentKey(element: Element): string {
+  const images = [element, ...element.querySelectorAll('img')];
+  return element.textContent + images.map((image) => image.getAttribute('src')).join();
 }
 
 function isRow(element: Element): boolean {
@@ -97,14 +103,15 @@ export class RowRecorder {
 
   private recordRow(element: Element, slots: Map<string, RecordedRow>): void {
     const rect = this.measureRow(element);
-    const text = element.textContent;
+    const contentKey = getContentKey(element);
     const previousRow = this.rowsByElement.get(element);
+    const isUnchanged = previousRow?.contentKey === contentKey;
     // A row moves when the list corrects an estimated height, or when the row is sticky.
-    if (text !== '' && previousRow?.text === text) {
-      const previousKey = getSlotKey(previousRow.rect);
-      if (slots.get(previousKey) === previousRow) slots.delete(previousKey);
+    if (isUnchanged && slots.get(getSlotKey(previousRow.rect)) === previousRow) {
+      slots.delete(getSlotKey(previousRow.rect));
     }
-    const row = { rect, text, markup: this.serializeRow(element) };
+    const markup = isUnchanged ? previousRow.markup : this.serializeRow(element);
+    const row = { rect, contentKey, markup };
     this.rowsByElement.set(element, row);
     slots.set(getSlotKey(rect), row);
   }

@@ -1,10 +1,11 @@
+import { listFlatAncestors } from '../../../dom/elements';
 import type { ElementMarkup } from '../../../dom/serializeHtml';
 import { listElements } from '../listElements';
 import { finishAnimations } from './animations';
 import { findScrollers, isRootScroller } from './findScrollers';
 import { RevealRecorder } from './RevealRecorder';
 import { RowRecorder, type VirtualizedLists } from './RowRecorder';
-import { scrollInstantly } from './scrollPositions';
+import { saveScrollPositions, scrollInstantly } from './scrollPositions';
 import { waitForIdle } from './waitForIdle';
 
 /** Steps overlap, because observers often wait until an element is well inside the viewport. */
@@ -79,6 +80,11 @@ async function scrollThroughContainer(
   session: ScrollSession,
   result: ScrollResult,
 ): Promise<void> {
+  const restoreScrollPositions = saveScrollPositions([
+    scroller,
+    ...listFlatAncestors(scroller),
+    document.scrollingElement ?? scroller,
+  ]);
   // Intersection observers see the content of a container only while the container is in view.
   if (!isRootScroller(scroller)) scroller.scrollIntoView({ block: 'nearest', behavior: 'instant' });
   const rowRecorder = new RowRecorder(scroller, session.serializeRow);
@@ -94,8 +100,7 @@ async function scrollThroughContainer(
       .forEach((rows, list) => result.virtualizedLists.set(list, rows));
   } finally {
     rowRecorder.disconnect();
-    scrollInstantly(scroller, { top: 0 });
-    window.scrollTo({ top: 0, behavior: 'instant' });
+    restoreScrollPositions();
   }
 }
 

@@ -9,6 +9,10 @@ import { renameElement, type CaptureContext } from './CaptureContext';
 const EMBED_TAG_PATTERN = /^(iframe|frame|object|embed|video)$/;
 const IMAGE_URL_PATTERN = /^data:image\/|\.(svg|png|jpe?g|gif|webp)([?#]|$)/i;
 
+/** A link to an advertisement's frame would show nothing. */
+const ADVERTISEMENT_SELECTOR =
+  '[id^=google_ads_], [aria-label=advertisement i], [title=advertisement i]';
+
 /** A smaller frame is a tracker or a share button. */
 const MIN_EMBED_SIZE_PX = 40;
 
@@ -94,6 +98,8 @@ export function captureEmbed(
     !(frameDocument.URL === 'about:blank' && /^https?:/.test(sourceUrl))
   ) {
     writeAsShadowRoot(element, markup, context.serializeChildren(frameDocument));
+  } else if (element.matches(ADVERTISEMENT_SELECTOR)) {
+    markup.isOmitted = true;
   } else {
     writeAsLink(element, markup, sourceUrl);
   }
