@@ -15,6 +15,7 @@ const MAX_VISIBLE_LABEL_COUNT = 2;
 
 interface DocumentRowProps extends AccessibilityProps {
   title: string;
+  titleLineCount?: number;
   /** Pages, size and date. */
   caption: string;
   thumbnailUri?: string | null;
@@ -33,6 +34,7 @@ interface DocumentRowProps extends AccessibilityProps {
 
 export function DocumentRow({
   title,
+  titleLineCount = 1,
   caption,
   thumbnailUri,
   isLocked = false,
@@ -63,7 +65,7 @@ export function DocumentRow({
       leading={<PageImage uri={thumbnailUri} width={42} isLocked={isLocked} />}
     >
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" numberOfLines={titleLineCount}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>

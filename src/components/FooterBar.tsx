@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { contentColumnStyle, spacing } from '@/theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, contentColumnStyle, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { useBottomPadding } from './useBottomPadding';
@@ -34,7 +34,13 @@ export function FooterBar({
       style={[styles.bar, { paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {caption ? (
-        <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       ) : null}

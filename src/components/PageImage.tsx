@@ -57,8 +57,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   outline: { borderRadius: radii.page, borderWidth: 1, borderColor: colors.pageOutline },
   selectedOutline: {
     position: 'absolute',
-    inset: -2,
-    borderRadius: radii.page + 2,
+    inset: -4,
+    borderRadius: radii.page + 4,
     borderWidth: 2,
     borderColor: colors.primary,
   },

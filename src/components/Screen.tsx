@@ -10,7 +10,7 @@ import { useTabBarInsets } from './useTabBarInsets';
 
 // The space kept between a focused field and the keyboard: its error message, and the FooterBar if any.
 const KEYBOARD_OFFSET = 64;
-const KEYBOARD_OFFSET_WITH_FOOTER = 156;
+export const KEYBOARD_OFFSET_WITH_FOOTER = 156;
 
 interface ScreenProps {
   /** A NavigationBar. Without one, the body starts below the top inset. */

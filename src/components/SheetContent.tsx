@@ -65,7 +65,6 @@ export function SheetContent({
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={accessibleLabel}
       onAccessibilityEscape={onClose}
       style={styles.fill}

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 
 const useSheetCount = create<number>(() => 0);
 
-/** Hides the screens from TalkBack while the caller is mounted. `aria-modal` does this only on iOS. */
+/** Hides the screens from TalkBack while the caller is mounted. `accessibilityViewIsModal` is iOS only. */
 export function useSheetRegistration(): void {
   useEffect(() => {
     useSheetCount.setState((count) => count + 1);

@@ -75,6 +75,7 @@ export function SheetPresenter({
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
         enablePanDownToClose
+        overDragResistanceFactor={0}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onChange={(index) => index > CLOSED_INDEX && setOpenPhase('open')}
@@ -109,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0px 0px 0px 1px ${colors.border}`,
   },
   handleArea: { alignItems: 'center', paddingVertical: spacing.sm },
   handle: {

@@ -1,8 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -12,13 +11,14 @@ import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
 import { hideToast, useToastStore } from './toasts';
 import { useAnnouncement } from './useAnnouncement';
+import { useTabBarInsets } from './useTabBarInsets';
 
 const DURATIONS_MS = { success: 2500, error: 5000 };
 
-/** Shows the current toast at the top, where neither the keyboard nor a sheet covers it. */
+/** Shows the current toast above the tab bar, a FooterBar or the keyboard. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { contentPadding } = useTabBarInsets();
   const toast = useToastStore((state) => state.toast);
   useAnnouncement(toast?.message);
 
@@ -30,7 +30,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <KeyboardStickyView style={[styles.container, { bottom: contentPadding + spacing.sm }]}>
       <FadeInView key={toast.message} role="alert" style={styles.toast}>
         <Icon
           icon={toast.tone === 'error' ? CircleAlert : CircleCheck}
@@ -41,7 +41,7 @@ export function ToastHost(): ReactNode {
           {toast.message}
         </AppText>
       </FadeInView>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -50,7 +50,7 @@ export function DefaultLayoutScreen(): ReactNode {
       />
       <DiscardChangesGuard
         isEnabled={!isSaved && !matchesLayout(form.values, defaultLayout)}
-        message="Your default layout will stay as it was."
+        message="The default layout won’t change."
       />
     </>
   );

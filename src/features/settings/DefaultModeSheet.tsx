@@ -11,8 +11,8 @@ import { useSettings } from '@/runtime/useSettings';
 
 const MODE_DESCRIPTIONS: Record<ConversionMode, string> = {
   original: 'The page exactly as it looks',
-  article: 'Just the content, without menus or adverts',
-  select: 'You choose the parts to keep or hide',
+  article: 'The content, without menus or ads',
+  select: 'Only the parts you choose',
 };
 
 interface DefaultModeSheetProps {

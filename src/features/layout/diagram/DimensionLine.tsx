@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignItems: 'center', justifyContent: 'center' },
   rowTick: { width: 1, height: 8, backgroundColor: colors.borderStrong },
   rowLine: { flex: 1, height: 1, backgroundColor: colors.borderStrong },
-  rowLabel: { width: 68 },
+  rowLabel: { minWidth: 68 },
   columnTick: { width: 8, height: 1, backgroundColor: colors.borderStrong },
   columnLine: { flex: 1, width: 1, backgroundColor: colors.borderStrong },
   columnLabel: { marginVertical: spacing.xs },
