@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -62,6 +62,11 @@ export function PagePreview({
   });
   const selectionRules = selection.rules;
   useJobTracking(job, { url, error, mode, selectionRules });
+
+  const cancelTask = runningTask?.cancel;
+  useEffect(() => {
+    if (error) cancelTask?.();
+  }, [error, cancelTask]);
 
   useBackHandler(isFocused && hasPreviousPage && !runningTask, () => loader.goBack());
 

@@ -162,6 +162,8 @@ pre {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
   tab-size: 4;
+  orphans: 4;
+  widows: 4;
 }
 
 table {

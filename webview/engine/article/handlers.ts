@@ -10,6 +10,6 @@ export const articleHandlers: EngineHandlers<keyof ArticleOperations> = {
     const page = new DOMParser().parseFromString(await readTextFile(htmlUri), 'text/html');
     const article = readArticle(page, options.includesImages);
     await writeTextFile(outputUri, typesetArticle(article, options));
-    return { title: article.title, byline: article.byline };
+    return { title: article.title };
   },
 };

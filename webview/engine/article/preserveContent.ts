@@ -77,14 +77,16 @@ export function preserveFigures(page: Document): void {
   for (const button of page.querySelectorAll('figure button')) {
     button.replaceWith(...button.querySelectorAll('img'));
   }
-  for (const figure of page.querySelectorAll('figure')) {
+  for (const figure of page.querySelectorAll('figure, blockquote')) {
     const { previousElementSibling, nextElementSibling } = findOutermostWrapper(figure);
     if (previousElementSibling?.matches('p') || nextElementSibling?.matches('p'))
       removeWrappers(figure);
     figure.querySelectorAll('img, picture').forEach(removeWrappers);
   }
-  // The capture has resolved `src`; for a class named "lazy", Readability would overwrite it.
-  page
-    .querySelectorAll('img[src][class*="lazy" i]')
-    .forEach((image) => image.removeAttribute('class'));
+}
+
+/** The capture has resolved each `src`; Readability would guess another from other attributes. */
+export function preserveImageSources(page: Document): void {
+  page.querySelectorAll('img:not([src])').forEach((image) => image.remove());
+  page.querySelectorAll('img[class*="lazy" i]').forEach((image) => image.removeAttribute('class'));
 }

@@ -6,7 +6,7 @@ import type * as ReadArticleModule from './readArticle';
 
 const PARAGRAPH = `<p>${'Twice a day, the tide leaves a film of silt on the marsh. '.repeat(6)}</p>`;
 const FIGURE =
-  '<figure><img src="https://news.example/creek.png"><figcaption>The creek</figcaption></figure>';
+  '<figure><img src="https://news.example/creek.png" alt=""><figcaption>The creek</figcaption></figure>';
 
 const test = baseTest.extend<object, { reader: JSHandle<typeof ReadArticleModule> }>({
   reader: [
@@ -40,6 +40,14 @@ function readHtml(
 
 const RETAINED_CONTENT = {
   'a figure in a wrapper named "media"': [`<div class="media">${FIGURE}</div>`, FIGURE],
+  'a caption that is marked by its class name': [
+    '<div class="wp-caption"><img src="https://news.example/creek.png"><p class="wp-caption-text">The creek</p></div>',
+    '<figcaption>The creek</figcaption></figure>',
+  ],
+  'a quoted post in a wrapper named "social"': [
+    '<div class="social-embed"><blockquote>High tide!</blockquote></div>',
+    'High tide!',
+  ],
   'a comment in highlighted code': [
     '<div class="scroll"><pre>x = 1 <span class="comment"># metres</span></pre></div>',
     '<pre>x = 1 # metres</pre>',

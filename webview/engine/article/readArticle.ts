@@ -2,7 +2,14 @@ import { Readability } from '@mozilla/readability';
 
 import { AppError } from '@/domain/errors';
 
-import { chooseTitle, formatByline, removeRepeatedText } from './articleHeader';
+import {
+  chooseTitle,
+  formatByline,
+  formatAuthor,
+  removeRepeatedText,
+  separateBylineParts,
+} from './articleHeader';
+import { groupCaptions, markCaptions } from './captions';
 import { collapseWhitespace, readText } from './elementText';
 import { flattenShadowRoots } from './flattenShadowRoots';
 import { copyLeadFigure, restoreLeadFigure } from './leadImage';
@@ -11,8 +18,9 @@ import {
   preserveFigures,
   preserveFootnotes,
   preserveFormulas,
+  preserveImageSources,
 } from './preserveContent';
-import { removeBoilerplate, removeHiddenElements } from './removeBoilerplate';
+import { removeBoilerplate, removeHiddenElements, removePermalinks } from './removeBoilerplate';
 import { sanitizeContent } from './sanitizeContent';
 
 const MIN_ARTICLE_LENGTH = 200;
@@ -24,7 +32,10 @@ const PREPARATION_STEPS = [
   preserveFootnotes,
   removeBoilerplate,
   preserveCodeBlocks,
+  markCaptions,
   preserveFigures,
+  preserveImageSources,
+  separateBylineParts,
 ];
 
 export interface Article {
@@ -39,6 +50,7 @@ export interface Article {
 
 /** Extracts the article from `page`, which it modifies. Throws `articleTooShort`. */
 export function readArticle(page: Document, includesImages: boolean): Article {
+  removePermalinks(page);
   const headings = [...page.querySelectorAll('h1, h2')].map(readText);
   PREPARATION_STEPS.forEach((preparePage) => preparePage(page));
   const leadFigure = copyLeadFigure(page);
@@ -53,9 +65,10 @@ export function readArticle(page: Document, includesImages: boolean): Article {
   }
 
   restoreLeadFigure(result.content, leadFigure);
+  groupCaptions(result.content);
   const content = sanitizeContent(result.content, includesImages);
-  const title = chooseTitle(result.title || (headings[0] ?? ''), headings);
-  const author = collapseWhitespace(result.byline);
+  const title = chooseTitle(result.title || (headings[0] ?? ''), headings, result.siteName ?? '');
+  const author = formatAuthor(result.byline ?? '');
   removeRepeatedText(content, title);
   removeRepeatedText(content, author);
 

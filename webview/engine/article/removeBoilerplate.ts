@@ -1,5 +1,5 @@
 import { EMBED_LINK_ATTRIBUTE, HIDDEN_ATTRIBUTE, ORIGINAL_TAG_ATTRIBUTE } from '../../dom/markers';
-import { measureParagraphText } from './elementText';
+import { measureParagraphText, readText } from './elementText';
 import { renameElement } from './renameElement';
 
 const BOILERPLATE_SELECTOR = [
@@ -24,6 +24,13 @@ export function removeBoilerplate(page: Document): void {
     // Readability deletes these two elements whatever they hold.
     else if (element.matches('aside, footer') && element.querySelector('h1'))
       renameElement(element, 'div');
+  }
+}
+
+/** Removes the link symbols that documentation sites put beside each heading. */
+export function removePermalinks(page: Document): void {
+  for (const link of page.querySelectorAll(':is(h1, h2, h3, h4, h5, h6, dt, figcaption) a')) {
+    if (/^[#¶§🔗]$/u.test(readText(link))) link.remove();
   }
 }
 

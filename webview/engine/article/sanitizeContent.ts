@@ -47,6 +47,13 @@ function removeImages(content: Element): void {
   removeMatches(content, 'img, svg:not([width$="ex"], svg *)');
 }
 
+/** An image that fails to load would print a broken icon and its `alt` text, unless that is empty. */
+function hideAlternativeText(image: Element): void {
+  const alternativeText = image.getAttribute('alt');
+  if (alternativeText) image.setAttribute('aria-label', alternativeText);
+  image.setAttribute('alt', '');
+}
+
 /** Returns a copy of Readability's output that holds only static, unstyled content. */
 export function sanitizeContent(untrustedContent: Element, includesImages: boolean): Element {
   const content = untrustedContent.ownerDocument.createElement('div');
@@ -67,9 +74,7 @@ export function sanitizeContent(untrustedContent: Element, includesImages: boole
   content.querySelectorAll('summary').forEach((summary) => renameElement(summary, 'h4'));
   removeMatches(content, 'svg:not(svg *)', isIcon);
   removeMatches(content, 'img:is(:not([src]), [src=""], [width="0"], [width="1"], [height="1"])');
-  removeMatches(content, ':is(h2, h3, h4, h5, h6, dt) a', (link) =>
-    /^[#¶§🔗]$/u.test(readText(link)),
-  );
+  content.querySelectorAll('img').forEach(hideAlternativeText);
   if (!includesImages) removeImages(content);
   removeMatches(
     content,

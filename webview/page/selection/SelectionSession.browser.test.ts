@@ -59,6 +59,16 @@ test('a second tap inside a region selects the tapped block', async ({ preview }
   await expect.poll(getLabel).toBe('List item · Winter walks');
 });
 
+test('selectParent skips a wrapper of the same size', async ({ preview }) => {
+  const { getLabel } = await openSelection(
+    preview,
+    '<article><h1>Tides</h1><div><p>Text</p></div></article>',
+  );
+  await preview.page.getByText('Text').tap();
+  await preview.pageClient.runOperation('selectParent', null);
+  await expect.poll(getLabel).toBe('Article');
+});
+
 test('a tap does not operate a control', async ({ preview }) => {
   const { getLabel } = await openSelection(preview, '<p><input type="checkbox" title="Subscribe">');
   await preview.page.getByRole('checkbox').tap({ force: true });

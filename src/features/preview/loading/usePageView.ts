@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -68,6 +69,7 @@ export function usePageView(
   onPdfLink: (url: string, openAsPage: () => void) => void,
 ): PageView {
   const { network } = useServices();
+  const navigation = useNavigation();
   const [{ client, loader, attachWebView, pageUrls, openUrl }] = useState(() =>
     createPageConnection(source.uri),
   );
@@ -83,6 +85,8 @@ export function usePageView(
     const { url, isTopFrame } = request;
     const error = findNavigationError(source, request);
     if (!isTopFrame) return error === null;
+    // A page must not replace itself, or start a download, behind the Layout screen.
+    if (!navigation.isFocused()) return false;
 
     const currentUrl = loader.store.getState().document?.url;
     if (error) {
