@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -27,6 +27,7 @@ const ContentFrozenWhileClosing = memo<ModalSheetProps>(
  */
 export function ModalSheet(props: ModalSheetProps): ReactNode {
   const { isOpen, isFullHeight = false, onClose } = props;
+  const sheetId = useId();
   const isMotionReduced = useReducedMotion();
   const [presentation, setPresentation] = useState({ isOpen, isClosing: false, openingCount: 0 });
   if (isOpen !== presentation.isOpen) {
@@ -54,9 +55,17 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
   }, [presentation]);
 
   if (!isOpen && !presentation.isClosing) return null;
+
+  // The portal host renders its children as an array, so each one needs a unique key.
+  const openingKey = `${sheetId}:${presentation.openingCount}`;
   return (
-    <Portal key={presentation.openingCount}>
-      <SheetPresenter isOpen={isOpen} isFullHeight={isFullHeight} onClose={onClose}>
+    <Portal key={openingKey}>
+      <SheetPresenter
+        key={openingKey}
+        isOpen={isOpen}
+        isFullHeight={isFullHeight}
+        onClose={onClose}
+      >
         <ContentFrozenWhileClosing {...props} />
       </SheetPresenter>
     </Portal>

@@ -42,6 +42,8 @@ export function SheetPresenter({
     opacity: clamp(animatedIndex.get() - CLOSED_INDEX, 0, 1),
   }));
 
+  useSheetRegistration();
+
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose(CLOSE_ANIMATION);
   }, [isOpen]);
