@@ -1,9 +1,13 @@
 import { fromUint8Array, toUint8Array } from 'js-base64';
+import pLimit from 'p-limit';
 
 import { FILE_CHUNK_BYTES } from '@/bridge/engine/engineApi';
 import { AppError } from '@/domain/errors';
 
 import { getHostChannel } from './host';
+
+/** Lets the app read the next chunks while the engine decodes one. */
+const CONCURRENT_READ_COUNT = 3;
 
 export async function getFileSize(uri: string): Promise<number> {
   const sizeBytes = await getHostChannel().callRemote('getFileSize', uri);
@@ -19,11 +23,13 @@ export async function readFileRange(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { callRemote } = getHostChannel();
   const bytes = new Uint8Array(length);
-  for (let offset = 0; offset < length; offset += FILE_CHUNK_BYTES) {
+  const chunkCount = Math.ceil(length / FILE_CHUNK_BYTES);
+  const offsets = Array.from({ length: chunkCount }, (_, index) => index * FILE_CHUNK_BYTES);
+  await pLimit(CONCURRENT_READ_COUNT).map(offsets, async (offset) => {
     const chunkLength = Math.min(FILE_CHUNK_BYTES, length - offset);
     const base64 = await callRemote('readBase64', uri, position + offset, chunkLength);
     bytes.set(toUint8Array(base64), offset);
-  }
+  });
   return bytes;
 }
 

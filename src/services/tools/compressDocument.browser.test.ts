@@ -1,8 +1,8 @@
 import assert from 'node:assert';
 
-import type { Page } from '@playwright/test';
 import { PDFName } from 'pdf-lib';
 
+import { readImagePixel } from '@test/support/readImagePixel';
 import { readPdf } from '@test/support/readPdf';
 import {
   createImageFeature,
@@ -22,16 +22,6 @@ const INCH_PT = 72;
 function listImageWidths(bytes: Buffer) {
   const matches = bytes.toString('latin1').matchAll(/\/Width (\d+)/g);
   return [...new Set([...matches].map(([, width]) => Number(width)))];
-}
-
-function readPixel(page: Page, source: { dataUri: string; x: number; y: number }) {
-  return page.evaluate(async ({ dataUri, x, y }) => {
-    const image = await createImageBitmap(await (await fetch(dataUri)).blob());
-    const context = new OffscreenCanvas(1, 1).getContext('2d');
-    context?.drawImage(image, -x, -y);
-    const [red = 0, green = 0] = context?.getImageData(0, 0, 1, 1).data ?? [];
-    return { red, green };
-  }, source);
 }
 
 /** Paints the first page's image only through a pattern, whose matrix doubles its one-inch cell. */
@@ -99,8 +89,8 @@ test('keeps the transparency of an image', async ({ services, addSample, page })
     pageNumber: 1,
     widthPx: PAGE_WIDTH_PT,
   });
-  const opaquePixel = await readPixel(page, { dataUri, x: 50, y: 200 });
-  const transparentPixel = await readPixel(page, { dataUri, x: 150, y: 200 });
+  const opaquePixel = await readImagePixel(page, { dataUri, x: 50, y: 200 });
+  const transparentPixel = await readImagePixel(page, { dataUri, x: 150, y: 200 });
   expect(opaquePixel.red - opaquePixel.green).toBeGreaterThan(200);
   expect(transparentPixel).toEqual({ red: 255, green: 255 });
 });

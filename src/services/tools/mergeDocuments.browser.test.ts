@@ -1,3 +1,5 @@
+import { PDFName } from 'pdf-lib';
+
 import { readPdf } from '@test/support/readPdf';
 import { readPdfStructure } from '@test/support/readPdfStructure';
 import {
@@ -9,10 +11,12 @@ import {
   addOutline,
   addRomanPageLabels,
   addTags,
+  type PdfFeature,
 } from '@test/support/samplePdfs';
 import { expect, test } from '@test/support/toolTest';
 
 import { mergeDocuments } from './mergeDocuments';
+import { openPickedFile } from './toolInput';
 
 test('joins the pages in the order of the inputs', async ({ services, addSample, readBytes }) => {
   const inputs = [await addSample('B', 1), await addSample('A', 2)];
@@ -43,6 +47,38 @@ test('applies an inherited attribute only to its own pages', async ({
   const inputs = [await addSample('A', 1, [addInheritedRotation]), await addSample('B', 1)];
   const { pages } = await readPdf(await readBytes(await mergeDocuments(services, { inputs })));
   expect(pages.map((page) => page.rotation)).toEqual([90, 0]);
+});
+
+test('rejects an input of which a page would be lost', async ({ services, addSample }) => {
+  const removePageType: PdfFeature = (document) => {
+    document.getPage(0).node.delete(PDFName.of('Type'));
+  };
+  const inputs = [await addSample('A', 1), await addSample('B', 2, [removePageType])];
+  await expect(mergeDocuments(services, { inputs })).rejects.toMatchObject({ code: 'damagedPdf' });
+});
+
+test('keeps the word "stream" in a stream of indirect length', async ({
+  services,
+  writeInputFile,
+  readBytes,
+}) => {
+  const content = 'BT /F1 12 Tf 20 20 Td (downstream) Tj ET';
+  const source = `%PDF-1.4
+1 0 obj << /Type /Catalog /Pages 2 0 R >>\nendobj
+2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >>\nendobj
+3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 200 300] /Contents 4 0 R
+  /Resources << /Font << /F1 << /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>\nendobj
+4 0 obj << /Length 5 0 R >> stream\n${content}\nendstream\nendobj
+5 0 obj ${content.length}\nendobj
+trailer\n<< /Root 1 0 R >>
+startxref\n0
+%%EOF`;
+  const input = await openPickedFile(services, {
+    uri: await writeInputFile('A.pdf', source),
+    name: 'A.pdf',
+  });
+  const document = await mergeDocuments(services, { inputs: [input, input] });
+  expect((await readPdf(await readBytes(document))).text).toBe('downstream\ndownstream');
 });
 
 const STRUCTURE_CASES = [

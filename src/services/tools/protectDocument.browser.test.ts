@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import type * as LibPdf from '@libpdf/core';
+import { PDF } from '@libpdf/core';
 import { PDFName } from 'pdf-lib';
 
 import { readPdf } from '@test/support/readPdf';
@@ -8,7 +8,6 @@ import { readPdfStructure } from '@test/support/readPdfStructure';
 import { createImageFeature, createSamplePdf, type PdfFeature } from '@test/support/samplePdfs';
 import { expect, test } from '@test/support/toolTest';
 
-import { requireEsModule } from '../../../dev/node/requireEsModule';
 import type { Services } from '../Services';
 import { compressDocument } from './compressDocument';
 import { mergeDocuments } from './mergeDocuments';
@@ -83,9 +82,7 @@ test('keeps the restrictions of an input with only an owner password', async ({
   writeInputFile,
   readBytes,
 }) => {
-  const pdf = await requireEsModule<typeof LibPdf>('@libpdf/core').PDF.load(
-    await createSamplePdf('A', 2),
-  );
+  const pdf = await PDF.load(await createSamplePdf('A', 2));
   pdf.setProtection({ ownerPassword: 'owner', permissions: { copy: false } });
   const bytes = await pdf.save();
   const input = await openPickedFile(services, {

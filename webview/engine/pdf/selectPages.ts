@@ -6,9 +6,10 @@ import { writeFile } from '../files';
 import { aesCipher } from './cipher/aesCipher';
 import { loadPdf } from './editablePdf';
 import { keepPages } from './selection/keepPages';
+import { pruneResources } from './selection/pruneResources';
 import { requiresPassword, serializePdf } from './serializePdf';
 import { makeDestinationsExplicit } from './structure/destinations';
-import { cloneCatalog, flattenPageTree } from './structure/pageTree';
+import { cloneCatalog, flattenPageTree, getPageRefs } from './structure/pageTree';
 
 type Selection = EngineRequest<'selectPages'>['selections'][number];
 
@@ -40,6 +41,7 @@ export async function selectPages(
   reportProgress: ProgressReporter,
 ): Promise<EngineResult<'selectPages'>> {
   const { document, ...format } = await loadPdf(source);
+  const pageCount = document.getPageCount();
   const sourceCatalog = flattenPageTree(document);
   makeDestinationsExplicit(sourceCatalog);
 
@@ -47,6 +49,7 @@ export async function selectPages(
   for (const { catalog, outputUri } of splitCatalog(sourceCatalog, selections)) {
     // Loading counts as one step.
     reportProgress((completedCount + 1) / (selections.length + 1));
+    if (getPageRefs(catalog).length < pageCount) pruneResources(catalog);
     await writeFile(outputUri, await serializePdf(catalog.context, format, aesCipher));
     completedCount += 1;
   }

@@ -7,7 +7,6 @@ import { hasPageLabels, readPageLabels, writePageLabels } from '../structure/pag
 import { getPageRefs, getPages, setPageRefs } from '../structure/pageTree';
 import { pruneFormFields } from './pruneFormFields';
 import { pruneNavigation } from './pruneNavigation';
-import { pruneResources } from './pruneResources';
 import { pruneStructureTree } from './pruneStructureTree';
 
 /** Catalog entries that can describe any page, in a form that cannot be pruned. */
@@ -55,6 +54,5 @@ export function keepPages(catalog: PDFDict, pageNumbers: number[]): void {
   pruneNavigation(catalog);
   pruneFormFields(catalog);
   pruneStructureTree(catalog);
-  pruneResources(catalog, removedPages);
   for (const key of UNPRUNABLE_KEYS) setValue(catalog, key, undefined);
 }

@@ -80,11 +80,12 @@ function hasContentResources(page: PDFDict): boolean {
 }
 
 /** Removes unused resources. Some producers list those of all pages in every page's dictionary. */
-export function pruneResources(catalog: PDFDict, removedPages: PDFDict[]): void {
-  if (!removedPages.some(hasContentResources)) return;
+export function pruneResources(catalog: PDFDict): void {
+  const pages = getPages(catalog);
+  if (!pages.some(hasContentResources)) return;
 
   const usage: ResourceUsage = new Map();
-  for (const page of getPages(catalog)) {
+  for (const page of pages) {
     const resources = getDict(page, 'Resources');
     markContent(usage, getElements(page, 'Contents'), resources);
     for (const stream of getAnnotations([page]).flatMap(listAppearanceStreams)) {
