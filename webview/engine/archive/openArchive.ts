@@ -1,10 +1,17 @@
-import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import {
+  configure,
+  Uint8ArrayWriter,
+  ZipReader,
+  type FileEntry,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { FILE_CHUNK_BYTES } from '@/bridge/engine/engineApi';
 import { normalizeArchivePath } from '@/domain/archivePaths';
 import { AppError, toAppError } from '@/domain/errors';
 import { IMPORT_LIMITS } from '@/domain/importedFile';
 
-import { getFileSize, readFileRange } from '../files';
+import { getFileSize } from '../files';
+import { FileRangeReader } from './FileRangeReader';
 
 export interface ArchiveMember {
   path: string;
@@ -19,19 +26,7 @@ export interface Archive {
   findMember: (path: string) => ArchiveMember | undefined;
 }
 
-class FileRangeReader extends Reader<string> {
-  private readonly uri: string;
-
-  constructor(uri: string, sizeBytes: number) {
-    super();
-    this.uri = uri;
-    this.size = sizeBytes;
-  }
-
-  override readUint8Array(position: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
-    return readFileRange(this.uri, position, Math.max(0, Math.min(length, this.size - position)));
-  }
-}
+configure({ useWebWorkers: false, chunkSize: FILE_CHUNK_BYTES });
 
 function throwArchiveError(error: unknown): never {
   throw toAppError(error, 'damagedArchive');
@@ -39,7 +34,6 @@ function throwArchiveError(error: unknown): never {
 
 async function readFileEntries(uri: string): Promise<FileEntry[]> {
   const zipReader = new ZipReader(new FileRangeReader(uri, await getFileSize(uri)), {
-    useWebWorkers: false,
     checkCrc32: true,
     strictness: 'tolerant',
   });
@@ -70,7 +64,7 @@ export async function openArchive(uri: string): Promise<Archive> {
   const members = entries.map((entry) => ({
     path: normalizeArchivePath(entry.filename),
     sizeBytes: entry.uncompressedSize,
-    readBytes: async () => new Uint8Array(await entry.arrayBuffer().catch(throwArchiveError)),
+    readBytes: () => entry.getData(new Uint8ArrayWriter()).catch(throwArchiveError),
   }));
   const membersByPath = new Map(members.map((member) => [member.path, member]));
   const membersByLowerCasePath = new Map(

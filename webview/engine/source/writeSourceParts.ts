@@ -28,6 +28,18 @@ async function* encodeParts(parts: SourcePart[]): AsyncGenerator<string> {
   }
 }
 
+async function* joinSmallChunks(chunks: AsyncIterable<string>): AsyncGenerator<string, void> {
+  let buffer = '';
+  for await (const chunk of chunks) {
+    if (buffer.length + chunk.length > FILE_CHUNK_BYTES) {
+      yield buffer;
+      buffer = '';
+    }
+    buffer += chunk;
+  }
+  yield buffer;
+}
+
 /** Writes text as UTF-8 and members as base64, with one member in memory at a time. */
 export async function writeSourceParts(
   outputUri: string,
@@ -38,17 +50,14 @@ export async function writeSourceParts(
   const sizeBytes = parts.reduce((sum, part) => sum + getEncodedSize(part), 0);
   await callRemote('createFile', outputUri, sizeBytes);
 
-  let buffer = '';
+  const chunks = joinSmallChunks(encodeParts(parts));
   let writtenLength = 0;
-  for await (const chunk of encodeParts(parts)) {
-    if (buffer.length + chunk.length > FILE_CHUNK_BYTES) {
-      await callRemote('appendText', outputUri, buffer);
-      writtenLength += buffer.length;
-      reportProgress(writtenLength / sizeBytes);
-      buffer = '';
-    }
-    buffer += chunk;
+  let chunk = await chunks.next();
+  while (!chunk.done) {
+    writtenLength += chunk.value.length;
+    // The engine reads the next chunk while the app writes this one.
+    [chunk] = await Promise.all([chunks.next(), callRemote('appendText', outputUri, chunk.value)]);
+    reportProgress(writtenLength / sizeBytes);
   }
-  await callRemote('appendText', outputUri, buffer);
   await assertWrittenSize(outputUri, sizeBytes);
 }
