@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { memo, useEffect, useId, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { memo, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -38,6 +39,13 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
     });
   }
   useBackHandler(isOpen, onClose);
+
+  // An incoming share changes the tab, and the sheet must not stay above the new one.
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useEffect(() => {
     if (!isOpen) return undefined;

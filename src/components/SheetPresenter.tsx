@@ -50,7 +50,7 @@ export function SheetPresenter({
 
   return (
     <View
-      accessibilityViewIsModal
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
     >

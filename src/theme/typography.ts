@@ -27,6 +27,7 @@ export const typography = {
     fontFamily: fontFamilies.monospace,
     fontSize: 13,
     lineHeight: 22,
+    // Turns off the ligatures in Android's TextInput. React Native ignores these values on iOS.
     fontVariant: ['no-contextual', 'no-common-ligatures'],
   },
 } satisfies Record<string, TextStyle>;
