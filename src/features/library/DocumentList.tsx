@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/CardSegment';
@@ -10,7 +10,7 @@ import { contentColumnStyle, spacing } from '@/theme/metrics';
 
 import { FilterChips } from './FilterChips';
 import { useSearchResult } from './libraryQueries';
-import { loadNextPage } from './libraryStore';
+import { loadNextPage, useLibraryStore } from './libraryStore';
 import { ListHeading } from './ListHeading';
 import { ListPlaceholder } from './ListPlaceholder';
 import { SelectableDocumentRow } from './SelectableDocumentRow';
@@ -18,26 +18,35 @@ import type { DocumentSelection } from './useDocumentSelection';
 
 // FlashList would otherwise scroll to follow the first visible row when the order or filter changes.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
+/** About three rows beyond each edge of the screen. */
+const DRAW_DISTANCE = 250;
 
 interface DocumentListProps {
-  /** Scrolls with the rows, which leaves small screens to the documents. */
-  header: ReactNode;
   selection: DocumentSelection;
   onOpenMenu: (document: DocumentListItem) => void;
 }
 
-export function DocumentList({ header, selection, onOpenMenu }: DocumentListProps): ReactNode {
+export function DocumentList({ selection, onOpenMenu }: DocumentListProps): ReactNode {
   const { contentPadding } = useTabBarInsets();
   const search = useSearchResult();
   const { documents, matchCount } = search.data ?? { documents: [], matchCount: 0 };
   const listRef = useRef<FlashListRef<DocumentListItem>>(null);
   useScrollToTop(listRef);
 
+  useEffect(
+    () =>
+      useLibraryStore.subscribe(({ filter }, previousState) => {
+        if (filter !== previousState.filter) listRef.current?.scrollToTop({ animated: false });
+      }),
+    [],
+  );
+
   return (
     <FlashList
       ref={listRef}
       data={documents}
       keyExtractor={({ id }) => id}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
@@ -48,7 +57,6 @@ export function DocumentList({ header, selection, onOpenMenu }: DocumentListProp
       }}
       ListHeaderComponent={
         <View style={styles.column}>
-          {header}
           <FilterChips />
           <ListHeading matchCount={matchCount} listedDocuments={documents} selection={selection} />
         </View>

@@ -86,6 +86,6 @@ export function FilterChips(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chips: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  chips: { marginBottom: -spacing.xs },
   divider: { width: 1, height: 20, backgroundColor: colors.border },
 }));

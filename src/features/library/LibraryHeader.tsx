@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FolderCog from 'lucide-react-native/icons/folder-cog';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
@@ -13,6 +14,8 @@ import type { DocumentTotals } from '@/storage/documentSearch';
 
 import { updateFilter, useLibraryStore } from './libraryStore';
 import type { DocumentSelection } from './useDocumentSelection';
+
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 375;
 
 interface LibraryHeaderProps {
   /** Undefined while loading. */
@@ -35,6 +38,8 @@ function formatSelection(documents: LibraryDocument[]): string {
 
 export function LibraryHeader({ totals, selection }: LibraryHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER;
   const searchText = useLibraryStore(({ filter }) => filter.text ?? '');
   const headerProps = selection.isActive
     ? {
@@ -58,7 +63,7 @@ export function LibraryHeader({ totals, selection }: LibraryHeaderProps): ReactN
     <TabHeader {...headerProps}>
       {totals?.documentCount !== 0 && (
         <SearchField
-          placeholder="Search title, source, folder or label"
+          placeholder={isNarrow ? 'Search documents' : 'Search title, source, folder or label'}
           value={searchText}
           onChangeText={(text) => updateFilter({ text })}
         />

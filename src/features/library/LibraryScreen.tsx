@@ -1,14 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
 import type { DocumentListItem } from '@/domain/libraryQuery';
 import type { MainTabParamList } from '@/domain/routes';
-import { spacing } from '@/theme/metrics';
+import { contentColumnStyle, spacing } from '@/theme/metrics';
 
 import { DocumentList } from './DocumentList';
 import { DocumentRowMenu } from './DocumentRowMenu';
@@ -52,8 +52,8 @@ export function LibraryScreen({ navigation }: LibraryScreenProps): ReactNode {
         </Screen>
       ) : (
         <Screen isFullWidth>
+          <View style={styles.header}>{header}</View>
           <DocumentList
-            header={header}
             selection={selection}
             onOpenMenu={(document) => setMenu({ document, isOpen: true })}
           />
@@ -72,5 +72,6 @@ export function LibraryScreen({ navigation }: LibraryScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { ...contentColumnStyle, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   emptyMessage: { flexGrow: 1, paddingVertical: spacing.md },
 });

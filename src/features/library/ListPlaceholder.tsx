@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,8 +13,13 @@ import { spacing } from '@/theme/metrics';
 
 import { clearFilter } from './libraryStore';
 
+const MIN_HEIGHT_FOR_REGULAR_MESSAGE = 660;
+
 /** Replaces the rows while `search` is loading, has failed or has no matches. */
 export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNode {
+  const { height } = useWindowDimensions();
+  const size = height < MIN_HEIGHT_FOR_REGULAR_MESSAGE ? 'compact' : 'regular';
+
   if (search.isPending) {
     return (
       <Card>
@@ -25,6 +30,7 @@ export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNo
   if (search.isError) {
     return (
       <StatusMessage
+        size={size}
         icon={CircleAlert}
         tone="danger"
         title="Your library couldn’t be read"
@@ -36,6 +42,7 @@ export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNo
   }
   return (
     <StatusMessage
+      size={size}
       icon={SearchX}
       title="No documents found"
       message="Try other words, or another folder or label."

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { playLongPressHaptic, playSelectionHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
@@ -16,7 +16,8 @@ interface SelectableDocumentRowProps {
   onOpenMenu: (document: DocumentListItem) => void;
 }
 
-export function SelectableDocumentRow({
+/** Memoized, because the list renders at every keystroke in the search field. */
+export const SelectableDocumentRow = memo(function SelectableDocumentRow({
   selection,
   onOpenMenu,
   ...rowProps
@@ -65,4 +66,4 @@ export function SelectableDocumentRow({
       }
     />
   );
-}
+});

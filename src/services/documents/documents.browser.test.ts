@@ -89,8 +89,8 @@ test.describe('ensureThumbnail', () => {
       },
     };
 
-    const thumbnailUri = await ensureThumbnail({ ...services, fileSystem }, document);
+    await ensureThumbnail({ ...services, fileSystem }, document);
 
-    expect(await fileSystem.getFileSize(thumbnailUri!)).toBeNull();
+    expect(await fileSystem.getFileSize(services.files.getThumbnailUri(document)!)).toBeNull();
   });
 });

@@ -30,9 +30,24 @@ function renderThumbnail(
   });
 }
 
+async function createThumbnailFile(
+  services: Services,
+  document: LibraryDocument,
+  thumbnailUri: string,
+): Promise<void> {
+  try {
+    await renderThumbnail(services, document, thumbnailUri);
+  } catch (error) {
+    if (!hasErrorCode(error, 'engineCrashed') && !hasErrorCode(error, 'operationTimeout'))
+      throw error;
+    // An empty file records the failure, so the document does not stop the engine at every display.
+    await services.fileSystem.writeText(thumbnailUri, '');
+  }
+}
+
 /**
- * Returns the URI of the first page's image, which is rendered on first use, or null for an
- * encrypted document. `signal` cancels a render only while it is queued.
+ * Returns the URI of the first page's image, which is rendered on first use, or null if the
+ * document is encrypted or too complex to render. `signal` cancels a render only while it is queued.
  */
 export async function ensureThumbnail(
   services: Services,
@@ -41,13 +56,15 @@ export async function ensureThumbnail(
 ): Promise<string | null> {
   const thumbnailUri = services.files.getThumbnailUri(document);
   if (thumbnailUri === null) return null;
-  const hasThumbnail = async (): Promise<boolean> =>
-    Boolean(await services.fileSystem.getFileSize(thumbnailUri));
-  if (await hasThumbnail()) return thumbnailUri;
+  const getThumbnailSize = (): Promise<number | null> =>
+    services.fileSystem.getFileSize(thumbnailUri);
 
-  await enqueueRender(async () => {
+  let sizeBytes = await getThumbnailSize();
+  sizeBytes ??= await enqueueRender(async () => {
     throwIfCancelled(signal);
-    if (!(await hasThumbnail())) await renderThumbnail(services, document, thumbnailUri);
+    if ((await getThumbnailSize()) === null)
+      await createThumbnailFile(services, document, thumbnailUri);
+    return getThumbnailSize();
   });
-  return thumbnailUri;
+  return sizeBytes ? thumbnailUri : null;
 }

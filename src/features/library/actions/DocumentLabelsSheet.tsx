@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -57,12 +56,7 @@ export function DocumentLabelsSheet({
         onClose={onClose}
         footer={
           <ButtonRow>
-            <Button
-              label="New label"
-              icon={Plus}
-              variant="tinted"
-              onPress={() => setIsCreatingLabel(true)}
-            />
+            <Button label="New label" variant="tinted" onPress={() => setIsCreatingLabel(true)} />
             <Button label="Done" onPress={onClose} />
           </ButtonRow>
         }
