@@ -137,6 +137,14 @@ test('joins the author and the date in the byline', async ({ reader }) => {
   );
 });
 
+test('moves the page’s own byline out of the text', async ({ reader }) => {
+  const pageHtml = `<meta name="author" content="Okafor"><article><p>By Okafor, 2027</p>${PARAGRAPH.repeat(2)}</article>`;
+  expect(await readHtml(reader, pageHtml)).toMatchObject({
+    byline: 'By Okafor, 2027',
+    html: expect.not.stringContaining('Okafor'),
+  });
+});
+
 test('keeps the language and the text direction', async ({ reader }) => {
   expect(await readHtml(reader, `<html lang="ar" dir="rtl">${embedInArticle('')}`)).toMatchObject({
     language: 'ar',

@@ -2,13 +2,7 @@ import { Readability } from '@mozilla/readability';
 
 import { AppError } from '@/domain/errors';
 
-import {
-  chooseTitle,
-  formatByline,
-  formatAuthor,
-  removeRepeatedText,
-  separateBylineParts,
-} from './articleHeader';
+import { extractByline, separateBylineParts } from './byline';
 import { groupCaptions, markCaptions } from './captions';
 import { collapseWhitespace, readText } from './elementText';
 import { flattenShadowRoots } from './flattenShadowRoots';
@@ -22,6 +16,7 @@ import {
 } from './preserveContent';
 import { removeBoilerplate, removeHiddenElements, removePermalinks } from './removeBoilerplate';
 import { sanitizeContent } from './sanitizeContent';
+import { chooseTitle, removeRepeatedTitle } from './title';
 
 const MIN_ARTICLE_LENGTH = 200;
 
@@ -68,11 +63,13 @@ export function readArticle(page: Document, includesImages: boolean): Article {
   groupCaptions(result.content);
   const content = sanitizeContent(result.content, includesImages);
   const title = chooseTitle(result.title || (headings[0] ?? ''), headings, result.siteName ?? '');
-  const author = formatAuthor(result.byline ?? '');
-  removeRepeatedText(content, title);
-  removeRepeatedText(content, author);
+  removeRepeatedTitle(content, title);
 
   const language = result.lang ?? '';
-  const byline = formatByline(author, result.publishedTime ?? '', language);
+  const byline = extractByline(content, {
+    author: result.byline ?? '',
+    publishedTime: result.publishedTime ?? '',
+    language,
+  });
   return { title, byline, language, direction: result.dir ?? 'auto', content };
 }

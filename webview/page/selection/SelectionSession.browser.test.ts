@@ -33,7 +33,7 @@ async function openSelection(
   return {
     getLabel: () => status?.target?.label,
     getUnmatchedSelectors: () => status?.unmatchedSelectors,
-    async addRule(action: SelectionRule['action'], target?: Locator) {
+    addRule: async (action: SelectionRule['action'], target?: Locator) => {
       await target?.tap();
       const rules = await pageClient.runOperation('createSelectionRule', { action });
       await applyRules(rules);

@@ -2,65 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type {
-  WebViewHandle,
-  WebViewLoadError,
-  WebViewNavigationState,
-  WebViewProps,
-} from '@/adapters/views';
+import type { WebViewLoadError, WebViewNavigationState, WebViewProps } from '@/adapters/views';
 import { showErrorToast } from '@/components/toasts';
 import { AppError } from '@/domain/errors';
 import { useServices } from '@/runtime/RuntimeProvider';
-import { PageClient } from '@/services/conversion/PageClient';
 
-import pageScript from '../../../../generated/page-script';
 import {
   findNavigationError,
-  hasPdfExtension,
   normalizeDocumentUrl,
   type NavigationRequest,
   type NavigationSource,
 } from './navigationPolicy';
-import { PageLoader, type PageLoadState } from './PageLoader';
-
-interface PageConnection {
-  client: PageClient;
-  loader: PageLoader;
-  attachWebView: (webView: WebViewHandle | null) => void;
-  /** Addresses that end in ".pdf" but serve a page. */
-  pageUrls: Set<string>;
-  openUrl: (url: string) => void;
-}
+import { PageConnection } from './PageConnection';
+import type { PageLoadState } from './PageLoader';
 
 export interface PageView extends PageLoadState, Pick<PageConnection, 'client' | 'loader'> {
   /** Whether `loader.goBack` has a page to return to. */
   hasPreviousPage: boolean;
   webViewProps: WebViewProps;
-}
-
-function createPageConnection(sourceUri: string): PageConnection {
-  let webView: WebViewHandle | null = null;
-  const pageUrls = new Set([sourceUri]);
-  const client = new PageClient((script) => webView?.injectJavaScript(script));
-  const loader = new PageLoader({
-    sourceUri,
-    pageScript,
-    getWebView: () => webView,
-    onNavigationError: showErrorToast,
-  });
-  client.subscribeToEvent('documentReady', (event) => loader.handleDocumentReady(event));
-  return {
-    client,
-    loader,
-    pageUrls,
-    attachWebView(handle) {
-      webView = handle;
-    },
-    openUrl(url) {
-      pageUrls.add(url);
-      webView?.injectJavaScript(`location.assign(${JSON.stringify(url)});true;`);
-    },
-  };
 }
 
 /** Connects the Preview's web view: its load state, its navigation policy and its page script. */
@@ -70,9 +29,8 @@ export function usePageView(
 ): PageView {
   const { network } = useServices();
   const navigation = useNavigation();
-  const [{ client, loader, attachWebView, pageUrls, openUrl }] = useState(() =>
-    createPageConnection(source.uri),
-  );
+  const [connection] = useState(() => new PageConnection(source.uri, showErrorToast));
+  const { client, loader } = connection;
   const loadState = useStore(loader.store);
   const isRemote = source.contentType === 'remotePage';
 
@@ -96,8 +54,8 @@ export function usePageView(
       else loader.handleRefusedNavigation(error);
       return false;
     }
-    if (isRemote && currentUrl !== undefined && hasPdfExtension(url) && !pageUrls.has(url)) {
-      onPdfLink(url, () => openUrl(url));
+    if (isRemote && currentUrl !== undefined && connection.isPdfLink(url)) {
+      onPdfLink(url, () => connection.openAsPage(url));
       return false;
     }
     const isFragmentLink =
@@ -106,8 +64,9 @@ export function usePageView(
     return true;
   }
 
-  function handleNavigationState({ url, canGoBack }: WebViewNavigationState): void {
-    loader.store.setState({ canGoBack });
+  function handleNavigationState(state: WebViewNavigationState): void {
+    const { url } = state;
+    connection.setNavigationState(state);
     // Android proceeds with a navigation if the app does not answer within 250 ms.
     const error = /^https?:/i.test(url) && findNavigationError(source, { url, isTopFrame: true });
     if (error) loader.abortLoad(error);
@@ -123,10 +82,10 @@ export function usePageView(
   }
 
   const webViewProps: WebViewProps = {
-    ref: attachWebView,
+    ref: connection.attachWebView,
     contentType: source.contentType,
     uri: source.uri,
-    documentStartScript: pageScript,
+    documentStartScript: connection.pageScript,
     onMessage: (data) => client.receiveMessage(data),
     onShouldStartLoad: handleNavigationRequest,
     onLoadProgress: (fraction) => loader.handleProgress(fraction),
