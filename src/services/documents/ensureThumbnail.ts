@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { hasErrorCode } from '@/domain/errors';
 import type { LibraryDocument } from '@/domain/library';
 import { throwIfCancelled } from '@/domain/task';
 import { moveVerifiedFile } from '@/storage/verifiedFiles';
