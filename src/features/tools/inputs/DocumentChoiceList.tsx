@@ -12,7 +12,7 @@ import { getUserMessage } from '@/domain/errors';
 import type { DocumentListItem } from '@/domain/libraryQuery';
 import { LibraryDocumentRow } from '@/features/library/LibraryDocumentRow';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 interface DocumentChoiceListProps {
   searchText: string;
@@ -73,7 +73,7 @@ export function DocumentChoiceList({
           {...messageProps}
           icon={SearchX}
           title="No matching documents"
-          message="Try other words, or choose a PDF from your files."
+          message="Try other words, or tap “From files”."
         />
       );
     }
@@ -100,6 +100,6 @@ export function DocumentChoiceList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, borderRadius: radii.card },
   message: { paddingVertical: spacing.xxl },
 });

@@ -25,6 +25,7 @@ export function InputRow({ input, ...rowProps }: InputRowProps): ReactNode {
       {...rowProps}
       accessible
       title={input.title}
+      titleLineCount={2}
       caption={formatDocumentSummary(input)}
       thumbnailUri={storedThumbnailUri ?? firstPage?.dataUri}
       isLocked={input.encrypted}

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/Button';
 import { FooterBar } from '@/components/FooterBar';
 import { GroupHeading } from '@/components/GroupHeading';
-import { Screen } from '@/components/Screen';
+import { KEYBOARD_OFFSET_WITH_FOOTER, Screen } from '@/components/Screen';
 import { SpringPressable } from '@/components/SpringPressable';
 import {
   listAllPageNumbers,
@@ -25,9 +25,6 @@ import { togglePage } from './rangeText';
 import { useGridLayout } from './useGridLayout';
 
 const GRID_SPACING = { preferredPageWidth: 58, columnGap: 16, rowGap: 16 };
-
-/** The space kept between the focused field and the keyboard: its error and the FooterBar. */
-const KEYBOARD_OFFSET = 156;
 
 export interface PageSelection {
   ranges: PageRange[];
@@ -50,7 +47,7 @@ interface PageSelectionScreenProps {
 }
 
 function renderScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET_WITH_FOOTER} />;
 }
 
 /** An options screen in which pages are chosen by typing ranges or by tapping thumbnails. */
@@ -124,6 +121,7 @@ export function PageSelectionScreen({
       <FlashList
         data={allPageNumbers}
         numColumns={columnCount}
+        drawDistance={rowPitch}
         renderItem={renderPage}
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={listHeader}
@@ -141,5 +139,5 @@ const styles = StyleSheet.create({
   listContent: { paddingHorizontal: spacing.gutter - GRID_SPACING.columnGap / 2 },
   listHeader: { paddingHorizontal: GRID_SPACING.columnGap / 2 },
   notice: { marginTop: spacing.lg },
-  cell: { paddingTop: 2 },
+  cell: { paddingTop: spacing.xs },
 });

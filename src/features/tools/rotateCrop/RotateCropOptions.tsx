@@ -4,6 +4,7 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Scan from 'lucide-react-native/icons/scan';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
@@ -22,6 +23,7 @@ import type { SingleInputOptionsProps } from '../flow/toolOperation';
 import { useEditHistory } from '../flow/useEditHistory';
 import { CropCanvas } from './CropCanvas';
 import { FULL_PAGE_RECT, isFullPage, type CropRect } from './cropGeometry';
+import { PageArrows } from './PageArrows';
 import { PageStrip } from './PageStrip';
 import {
   IDENTITY_TRANSFORM,
@@ -31,6 +33,9 @@ import {
   type PageTransform,
 } from './pageTransform';
 
+/** In a shorter window, the strip of thumbnails would leave too little height for the page. */
+const MIN_HEIGHT_FOR_STRIP = 640;
+
 export function RotateCropOptions({ input, isCovered, onRun }: SingleInputOptionsProps): ReactNode {
   const {
     value: transforms,
@@ -38,6 +43,7 @@ export function RotateCropOptions({ input, isCovered, onRun }: SingleInputOption
     applyEdit,
     undoEdit,
   } = useEditHistory(() => Array.from({ length: input.pageCount }, () => IDENTITY_TRANSFORM));
+  const isStripVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_STRIP;
   const [pageIndex, setPageIndex] = useState(0);
   const transform = transforms[pageIndex] ?? IDENTITY_TRANSFORM;
   const hasChanges = !transforms.every(isIdentityTransform);
@@ -71,6 +77,12 @@ export function RotateCropOptions({ input, isCovered, onRun }: SingleInputOption
       subtitle={`Page ${pageIndex + 1} of ${input.pageCount}`}
       trailing={<IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undoEdit} />}
     />
+  );
+  const selectionProps = { selectedIndex: pageIndex, onSelect: setPageIndex };
+  const pageNavigation = isStripVisible ? (
+    <PageStrip {...selectionProps} input={input} transforms={transforms} />
+  ) : (
+    <PageArrows {...selectionProps} pageCount={input.pageCount} />
   );
   const footer = (
     <FooterBar caption={input.encrypted ? STAYS_PROTECTED_MESSAGE : null}>
@@ -110,14 +122,7 @@ export function RotateCropOptions({ input, isCovered, onRun }: SingleInputOption
         transform={transform}
         onCropChange={setCrop}
       />
-      {input.pageCount > 1 && (
-        <PageStrip
-          input={input}
-          transforms={transforms}
-          selectedIndex={pageIndex}
-          onSelect={setPageIndex}
-        />
-      )}
+      {input.pageCount > 1 && pageNavigation}
       <DiscardChangesGuard
         isEnabled={hasChanges && !isCovered}
         message="Your rotated and cropped pages haven’t been saved."

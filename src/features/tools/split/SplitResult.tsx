@@ -7,15 +7,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
 import { FooterBar } from '@/components/FooterBar';
-import { ListRow } from '@/components/ListRow';
-import { PageImage } from '@/components/PageImage';
 import { Screen } from '@/components/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { formatCount } from '@/domain/formatCount';
-import { formatDocumentSummary } from '@/domain/formatDocument';
 import type { LibraryDocument } from '@/domain/library';
-import { useThumbnailUri } from '@/features/library/useThumbnailUri';
+import { LibraryDocumentRow } from '@/features/library/LibraryDocumentRow';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
 import { contentColumnStyle, spacing } from '@/theme/metrics';
 
@@ -69,8 +66,9 @@ export function SplitResult({ documents, password }: SplitResultProps): ReactNod
         }
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === currentDocuments.length - 1}>
-            <SplitDocumentRow
+            <LibraryDocumentRow
               document={item}
+              titleLineCount={2}
               hasSeparator={index > 0}
               onPress={() => navigation.navigate('Viewer', { documentId: item.id, password })}
             />
@@ -79,26 +77,6 @@ export function SplitResult({ documents, password }: SplitResultProps): ReactNod
         contentContainerStyle={styles.listContent}
       />
     </Screen>
-  );
-}
-
-interface SplitDocumentRowProps {
-  document: LibraryDocument;
-  hasSeparator: boolean;
-  onPress: () => void;
-}
-
-// The titles differ only at their ends, which a one-line DocumentRow would truncate.
-function SplitDocumentRow({ document, ...rowProps }: SplitDocumentRowProps): ReactNode {
-  const thumbnailUri = useThumbnailUri(document);
-  return (
-    <ListRow
-      {...rowProps}
-      title={document.title}
-      subtitle={formatDocumentSummary(document)}
-      leading={<PageImage uri={thumbnailUri} width={32} isLocked={document.encrypted} />}
-      hasChevron
-    />
   );
 }
 
