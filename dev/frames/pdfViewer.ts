@@ -1,5 +1,5 @@
 // The script of public/pdf-viewer.html, which the PdfView stand-in shows in an iframe.
-import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { AnnotationMode, getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 import type { PdfViewHandle, PdfViewProps } from '@/adapters/views';
@@ -40,7 +40,13 @@ window.showPdf = ({ uri, password, onLoad, onPageChange, onLinkPress, onError })
   if (!container) throw new Error('pdf-viewer.html has no container element');
   const eventBus = new EventBus();
   const linkService = new PDFLinkService({ eventBus });
-  const viewer = new PDFViewer({ container, eventBus, linkService, removePageBorders: true });
+  const viewer = new PDFViewer({
+    container,
+    eventBus,
+    linkService,
+    removePageBorders: true,
+    annotationMode: AnnotationMode.ENABLE,
+  });
   linkService.setViewer(viewer);
   forwardLinkPresses(container, onLinkPress);
   enablePinchZoom(container, viewer);

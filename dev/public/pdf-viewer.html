@@ -15,6 +15,10 @@
   .pdfViewer.removePageBorders .page {
     margin-bottom: 12px;
   }
+  /* The phone's viewer draws an annotation's appearance, but no icon or pop-up of its own. */
+  .annotationLayer :is(img, .popupAnnotation) {
+    display: none;
+  }
 </style>
 <div id="container"><div class="pdfViewer"></div></div>
 <script type="module" src="/scripts/pdfViewer.js"></script>
