@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { useBackHandler } from '@/components/useBackHandler';
 import { formatJobSource } from '@/domain/conversionHistory';
 import type { ConversionJob, ConversionMode } from '@/domain/conversionJob';
+import { isHttpsUrl } from '@/domain/url';
 import { useAdapters } from '@/runtime/RuntimeProvider';
 import type { PageSource } from '@/services/conversion/loadSource';
 
@@ -60,8 +61,13 @@ export function PagePreview({
     sourceUri: source.uri,
     storedRules: job.selectionRules,
   });
-  const selectionRules = selection.rules;
-  useJobTracking(job, { url, error, mode, selectionRules });
+  const currentJob: ConversionJob = {
+    ...job,
+    source: job.sourceType === 'url' && isHttpsUrl(url) ? url : job.source,
+    mode,
+    selectionRules: selection.rules,
+  };
+  useJobTracking(currentJob, error);
 
   const cancelTask = runningTask?.cancel;
   useEffect(() => {
@@ -79,7 +85,7 @@ export function PagePreview({
 
   const header = (
     <PreviewHeader
-      sourceName={formatJobSource(job)}
+      sourceName={formatJobSource(currentJob)}
       isSecure={job.sourceType === 'url' && !error}
       modePicker={error ? undefined : { value: mode, onChange: onModeChange }}
       onBack={hasPreviousPage ? () => loader.goBack() : onClose}
@@ -91,7 +97,7 @@ export function PagePreview({
     <PreviewFooter
       layout={job.layout}
       disabled={!isReady}
-      onOpenLayout={() => openLayout({ ...job, mode, selectionRules }, client)}
+      onOpenLayout={() => openLayout(currentJob, client)}
     />
   );
 
@@ -112,11 +118,11 @@ export function PagePreview({
             >
               <WebView {...page.webViewProps} accessibilityLabel="Page" />
             </View>
-            {showsArticle && <ArticleView uri={article.uri} />}
+            {showsArticle && <ArticleView uri={article.uri} isOutdated={article.isOutdated} />}
             {page.progress < 1 && !error && <ProgressLine fraction={page.progress} />}
             {error && (
               <LoadFailureView
-                job={job}
+                job={currentJob}
                 error={error}
                 onRetry={onRetry}
                 onShowPage={error.code === 'httpError' ? () => loader.acceptErrorPage() : undefined}

@@ -5,10 +5,15 @@ import { useAdapters } from '@/runtime/RuntimeProvider';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { findNavigationError } from '../loading/navigationPolicy';
+import { ProgressLine } from '../loading/ProgressLine';
 import { ArticleSkeleton } from './ArticleSkeleton';
+import type { ArticlePreview } from './useArticlePreview';
 
-/** Covers the page, which keeps running underneath. `uri` is undefined while the article is prepared. */
-export function ArticleView({ uri }: { uri: string | undefined }): ReactNode {
+/** Rendering reports no progress, so the line advances to this fraction and waits. */
+const RENDERING_FRACTION = 0.8;
+
+/** Covers the page, which keeps running underneath. */
+export function ArticleView({ uri, isOutdated }: Omit<ArticlePreview, 'error'>): ReactNode {
   const styles = useStyles();
   const { WebView } = useAdapters();
   const [restartCount, setRestartCount] = useState(0);
@@ -30,6 +35,7 @@ export function ArticleView({ uri }: { uri: string | undefined }): ReactNode {
           onProcessTerminated={() => setRestartCount((count) => count + 1)}
         />
       )}
+      {isOutdated && <ProgressLine fraction={RENDERING_FRACTION} />}
     </View>
   );
 }

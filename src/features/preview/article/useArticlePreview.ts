@@ -12,6 +12,8 @@ import { useDirectoryCleanup } from '../useDirectoryCleanup';
 export interface ArticlePreview {
   /** The last rendered article; undefined until the first is ready. */
   uri: string | undefined;
+  /** `uri` was rendered with earlier options. */
+  isOutdated: boolean;
   error: AppError | null;
 }
 
@@ -34,7 +36,11 @@ export function useArticlePreview(
   useDirectoryCleanup(directoryUri);
 
   // Rendering is not cancelled: that would restart the engine, which takes longer than finishing.
-  const { data: uri, error: renderError } = useQuery<string>({
+  const {
+    data: uri,
+    isPlaceholderData: isOutdated,
+    error: renderError,
+  } = useQuery<string>({
     queryKey: ['articlePreview', directoryUri, options],
     queryFn: source ? () => renderArticlePreview(services, { source, options }) : skipToken,
     placeholderData: (previousUri) =>
@@ -42,5 +48,5 @@ export function useArticlePreview(
   });
 
   const error = captureError ?? renderError;
-  return { uri, error: error && toAppError(error) };
+  return { uri, isOutdated, error: error && toAppError(error) };
 }

@@ -28,5 +28,5 @@ export function ProgressLine({ fraction }: { fraction: number }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  line: { position: 'absolute', top: 0, left: 0, height: 2, backgroundColor: colors.primary },
+  line: { position: 'absolute', top: 0, left: 0, height: 2, backgroundColor: colors.pageAccent },
 }));

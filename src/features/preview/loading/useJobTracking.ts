@@ -4,27 +4,19 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { playErrorHaptic } from '@/components/haptics';
 import { showErrorToast } from '@/components/toasts';
 import type { ConversionJob } from '@/domain/conversionJob';
-import { isHttpsUrl } from '@/domain/url';
+import type { AppError } from '@/domain/errors';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { failJob } from '@/services/conversion/failJob';
 
-import type { PageLoadState } from './PageLoader';
-
-type PreviewState = Pick<PageLoadState, 'url' | 'error'> &
-  Pick<ConversionJob, 'mode' | 'selectionRules'>;
-
 /** Keeps the stored job equal to what the Preview shows, so that Retry reopens the same state. */
-export function useJobTracking(
-  job: ConversionJob,
-  { url, error, mode, selectionRules }: PreviewState,
-): void {
+export function useJobTracking(job: ConversionJob, error: AppError | null): void {
+  const { source, mode, selectionRules } = job;
   const services = useServices();
   // A covered web view can still navigate or die, which must not affect the job's capture.
   const isFocused = useIsFocused();
   const hasRecordedErrorRef = useRef(false);
 
   const storeJob = useEffectEvent(async () => {
-    const source = job.sourceType === 'url' && isHttpsUrl(url) ? url : job.source;
     const hasRecovered = hasRecordedErrorRef.current && error === null;
     hasRecordedErrorRef.current = error !== null;
     await Promise.all([
@@ -37,7 +29,7 @@ export function useJobTracking(
 
   useEffect(() => {
     if (isFocused) storeJob().catch(showErrorToast);
-  }, [isFocused, url, error, mode, selectionRules]);
+  }, [isFocused, source, error, mode, selectionRules]);
 
   const showsError = isFocused && error !== null;
   useEffect(() => {
