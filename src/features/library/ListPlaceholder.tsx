@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StatusMessage } from '@/components/StatusMessage';
 import { getUserMessage } from '@/domain/errors';
+import { STORAGE_QUERY_KEY } from '@/runtime/RuntimeProvider';
 import { spacing } from '@/theme/metrics';
 
 import { clearFilter } from './libraryStore';
@@ -17,8 +18,13 @@ const MIN_HEIGHT_FOR_REGULAR_MESSAGE = 660;
 
 /** Replaces the rows while `search` is loading, has failed or has no matches. */
 export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNode {
+  const queryClient = useQueryClient();
   const { height } = useWindowDimensions();
   const size = height < MIN_HEIGHT_FOR_REGULAR_MESSAGE ? 'compact' : 'regular';
+
+  function retryQueries(): void {
+    void queryClient.invalidateQueries({ queryKey: [STORAGE_QUERY_KEY] });
+  }
 
   if (search.isPending) {
     return (
@@ -35,7 +41,7 @@ export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNo
         tone="danger"
         title="Your library couldn’t be read"
         message={getUserMessage(search.error)}
-        action={<Button label="Retry" variant="tinted" onPress={() => void search.refetch()} />}
+        action={<Button label="Retry" variant="tinted" onPress={retryQueries} />}
         style={styles.message}
       />
     );
