@@ -112,9 +112,8 @@ export async function captureDocument(
     }
     return serializeCapture(selectionRules, await loadDeferredContent(task));
   } finally {
-    restoreViewport?.();
     restoreSelectionPreview();
-    if (restoreViewport) await waitForFrame();
+    await restoreViewport?.();
     restoreScrollPositions();
   }
 }

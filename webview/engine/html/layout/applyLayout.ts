@@ -9,7 +9,9 @@ import { closeDropDowns } from './closeDropDowns';
 import { expandScrollContainers } from './expandScrollContainers';
 import { expandTextFields } from './expandTextFields';
 import { clipPageOverflow, fitToWidth } from './fitToWidth';
+import { keepTextSelectable } from './keepTextSelectable';
 import type { MeasuringFrame } from './MeasuringFrame';
+import { reflowTiles } from './reflowTiles';
 import { removeBlankPages } from './removeBlankPages';
 import { resolveFixedBoxes } from './resolveFixedBoxes';
 import { resolveStickyBoxes } from './resolveStickyBoxes';
@@ -34,6 +36,8 @@ export function applyLayout(
   });
   expandScrollContainers(root, printSize);
   clipPageOverflow(root, printSize.widthPx);
+  reflowTiles(root);
+  keepTextSelectable(root);
   allowPageBreaks(root, printSize);
   if (!layout.backgrounds) removeBackgrounds(root);
   removeBlankPages(root, printSize);

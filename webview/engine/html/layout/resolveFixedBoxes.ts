@@ -38,7 +38,9 @@ function reclaimPanelSpace(root: Box, panel: DOMRect, { widthPx, heightPx }: Siz
         Math.abs(parseFloat(style.getPropertyValue(name)) / reservedPx - 1) <
         RESERVED_SPACE_TOLERANCE,
     );
-    return property ? { [property]: '0', width: 'auto' } : null;
+    if (!property) return null;
+    const remainingPx = Math.max(0, parseFloat(style.getPropertyValue(property)) - reservedPx);
+    return { [property]: `${remainingPx}px`, width: 'auto', 'min-width': '0' };
   });
 }
 

@@ -1,62 +1,99 @@
-import { getFlatParent, HTML_NAMESPACE } from '../../../dom/elements';
-import { formatComputedStyle } from './animations';
+import { finishAnimations, formatComputedStyle } from './animations';
+import { getRevealScore, isConcealed, isInViewport, isStacked, isTextBlock } from './concealment';
+import { waitUntil } from './waitForIdle';
 
 const REVEAL_PROPERTIES = [
   ...['opacity', 'visibility', 'filter', 'clip-path'],
   ...['transform', 'translate', 'scale', 'rotate'],
 ];
 
-const IDENTITY_MATRIX = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
+/** The end state of a text block's reveal, which a script may not have reached yet. */
+const FULLY_REVEALED_STYLE =
+  'opacity:1!important;visibility:inherit!important;filter:none!important;transform:none!important;' +
+  'translate:none!important;scale:none!important;clip-path:none!important';
 
-/** The share of the reveal score that a transform can take away; opacity decides the rest. */
-const TRANSFORM_WEIGHT = 0.1;
+/** Below this score an element is hidden, and not only shifted or dimmed. */
+const MAX_HIDDEN_SCORE = 0.3;
 
-/** Returns 1 for an element that is fully shown, and less as it is faded, shifted or turned away. */
-function getRevealScore({ visibility, opacity, transform, position }: CSSStyleDeclaration): number {
-  if (visibility !== 'visible') return 0;
-  // A transform on an absolutely positioned element is part of its position.
-  if (transform === 'none' || position === 'absolute') return Number(opacity);
-  const distance = new DOMMatrix(transform)
-    .toFloat64Array()
-    .reduce((total, value, index) => total + Math.abs(value - (IDENTITY_MATRIX[index] ?? 0)), 0);
-  return Number(opacity) * (1 - (TRANSFORM_WEIGHT * distance) / (1 + distance));
-}
+/** Animation libraries count a delay in animation frames, which is not observable as pending work. */
+const REVEAL_DELAY_TIMEOUT_MS = 600;
 
-function isConcealed(element: Element): boolean {
-  const style = getComputedStyle(element);
-  if (element.namespaceURI !== HTML_NAMESPACE || getRevealScore(style) === 1) return false;
-  const parent = getFlatParent(element);
-  const isInherited =
-    style.opacity === '1' && parent && getComputedStyle(parent).visibility !== 'visible';
-  return !isInherited && style.position !== 'fixed';
-}
+/** After this many waits in vain, the page's hidden blocks are taken to be hidden on purpose. */
+const MAX_TIMEOUT_COUNT = 2;
 
-function isInViewport(element: Element): boolean {
-  const { top, bottom } = element.getBoundingClientRect();
-  return bottom > 0 && top < innerHeight;
+interface Candidate {
+  element: Element;
+  bestScore: number;
+  /** Equal for hidden text blocks of the same kind, and null for any other element. */
+  groupKey: string | null;
 }
 
 /** Records the look that elements have while in view, since many pages hide them again afterwards. */
 export class RevealRecorder {
-  /** The declarations that show each revealed element. */
-  readonly revealedStyles = new Map<Element, string>();
-  private readonly bestScores = new Map<Element, number>();
+  private readonly initialElements: Element[];
+  private readonly candidates = new Map<Element, Candidate>();
+  private readonly styles = new Map<Element, string>();
+  private readonly revealedGroupKeys = new Set<string | null>();
+  private readonly timedOutGroupKeys = new Set<string | null>();
+
+  constructor(elements: Element[]) {
+    this.initialElements = elements;
+    this.addCandidates(elements);
+  }
 
   addCandidates(elements: Element[]): void {
     for (const element of elements) {
-      if (this.bestScores.has(element) || !isConcealed(element)) continue;
-      this.bestScores.set(element, getRevealScore(getComputedStyle(element)));
+      if (this.candidates.has(element) || !isConcealed(element)) continue;
+      const bestScore = getRevealScore(getComputedStyle(element));
+      const isHiddenText =
+        bestScore < MAX_HIDDEN_SCORE && isTextBlock(element) && !isStacked(element);
+      const groupKey = isHiddenText ? `${element.localName}.${element.className}` : null;
+      this.candidates.set(element, { element, bestScore, groupKey });
     }
   }
 
-  recordViewport(): void {
-    for (const [element, bestScore] of this.bestScores) {
-      if (!isInViewport(element)) continue;
-      const style = getComputedStyle(element);
-      const score = getRevealScore(style);
-      if (score <= bestScore) continue;
-      this.bestScores.set(element, score);
-      this.revealedStyles.set(element, formatComputedStyle(style, REVEAL_PROPERTIES));
+  async recordViewport(signal: AbortSignal): Promise<void> {
+    const candidates = [...this.candidates.values()].filter(({ element }) => isInViewport(element));
+    candidates.forEach((candidate) => this.recordCandidate(candidate));
+    const pendingCandidate = candidates.find(
+      ({ groupKey }) =>
+        groupKey && !this.revealedGroupKeys.has(groupKey) && !this.timedOutGroupKeys.has(groupKey),
+    );
+    if (!pendingCandidate || this.timedOutGroupKeys.size >= MAX_TIMEOUT_COUNT) return;
+
+    const isRevealed = (): boolean => {
+      finishAnimations();
+      candidates.forEach((candidate) => this.recordCandidate(candidate));
+      return this.revealedGroupKeys.has(pendingCandidate.groupKey);
+    };
+    await waitUntil(isRevealed, REVEAL_DELAY_TIMEOUT_MS, signal);
+    if (!isRevealed()) this.timedOutGroupKeys.add(pendingCandidate.groupKey);
+  }
+
+  /** Returns the declarations that show each element that the user would see while scrolling. */
+  getRevealedStyles(): Map<Element, string> {
+    const styles = new Map(this.styles);
+    // A staggered group can take longer to appear than the scrolling takes.
+    for (const { element, groupKey } of this.candidates.values()) {
+      if (this.revealedGroupKeys.has(groupKey)) styles.set(element, FULLY_REVEALED_STYLE);
     }
+    // What was in view at first has been hidden by the scrolling.
+    for (const element of this.initialElements) {
+      if (this.candidates.has(element) || !element.isConnected || !isConcealed(element)) continue;
+      const isInFlow = getComputedStyle(element).position !== 'absolute';
+      const isFaded = getRevealScore(getComputedStyle(element)) < MAX_HIDDEN_SCORE;
+      if (isInFlow && isFaded && !isStacked(element)) styles.set(element, FULLY_REVEALED_STYLE);
+    }
+    return styles;
+  }
+
+  private recordCandidate(candidate: Candidate): void {
+    const { element, bestScore, groupKey } = candidate;
+    const style = getComputedStyle(element);
+    const score = getRevealScore(style);
+    if (score <= bestScore || isStacked(element)) return;
+    candidate.bestScore = score;
+    this.styles.set(element, formatComputedStyle(style, REVEAL_PROPERTIES));
+    if (groupKey) this.revealedGroupKeys.add(groupKey);
   }
 }

@@ -10,7 +10,7 @@ import { waitForIdle } from './waitForIdle';
 
 /** Steps overlap, because observers often wait until an element is well inside the viewport. */
 const STEP_VIEWPORT_FRACTION = 0.8;
-const STEP_TIMEOUT_MS = 1200;
+const STEP_TIMEOUT_MS = 2000;
 
 /** A feed is endless if it still grows after it has loaded more content this many times. */
 const MAX_FEED_GROWTH_COUNT = 10;
@@ -62,7 +62,7 @@ async function scrollToEnd(
     const { scrollHeight } = scroller;
     top = Math.min(top + clientHeight * STEP_VIEWPORT_FRACTION, scrollHeight - clientHeight);
     await scrollAndSettle(scroller, top, signal);
-    revealRecorder.recordViewport();
+    await revealRecorder.recordViewport(signal);
     rowRecorder.recordRows();
 
     const isNearEnd = top + 2 * clientHeight >= scrollHeight;
@@ -93,7 +93,7 @@ async function scrollThroughContainer(
     result.truncatedScreenCount ??= screenCount;
     // The first rows were removed before their list was known to be virtualized.
     await scrollAndSettle(scroller, 0, session.signal);
-    session.revealRecorder.recordViewport();
+    await session.revealRecorder.recordViewport(session.signal);
     rowRecorder.recordRows();
     rowRecorder
       .getVirtualizedLists()
@@ -109,9 +109,11 @@ export async function scrollThroughPage(
   elements: Element[],
   options: ScrollOptions,
 ): Promise<ScrollResult> {
-  const revealRecorder = new RevealRecorder();
-  const { revealedStyles } = revealRecorder;
-  const result = { revealedStyles, virtualizedLists: new Map(), truncatedScreenCount: null };
+  const result = {
+    revealedStyles: new Map(),
+    virtualizedLists: new Map(),
+    truncatedScreenCount: null,
+  };
   const scrollers = findScrollers(elements);
   if (scrollers.length === 0) return result;
 
@@ -119,7 +121,7 @@ export async function scrollThroughPage(
     if (scroller.scrollTop !== 0) await scrollAndSettle(scroller, 0, options.signal);
   }
   finishAnimations();
-  revealRecorder.addCandidates(elements);
+  const revealRecorder = new RevealRecorder(elements);
   const deadline = performance.now() + TOTAL_TIMEOUT_MS;
   for (const [index, scroller] of scrollers.entries()) {
     const onProgress = (fraction: number): void =>
@@ -130,5 +132,5 @@ export async function scrollThroughPage(
       result,
     );
   }
-  return result;
+  return { ...result, revealedStyles: revealRecorder.getRevealedStyles() };
 }
