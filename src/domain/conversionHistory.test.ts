@@ -1,4 +1,9 @@
-import { formatJobTitle, groupJobsByDay, hasOutcome } from './conversionHistory';
+import {
+  formatJobTitle,
+  formatShortJobSource,
+  groupJobsByDay,
+  hasOutcome,
+} from './conversionHistory';
 
 describe('groupJobsByDay', () => {
   it('inserts a heading before each day and marks its first and last job', () => {
@@ -22,6 +27,15 @@ describe('hasOutcome', () => {
 
   it('is true during a retry', () => {
     expect(hasOutcome({ state: 'loading', error: 'Not enough space.' })).toBe(true);
+  });
+});
+
+describe('formatShortJobSource', () => {
+  it('keeps the start and the extension of a long file name', () => {
+    const source = 'annual-report-of-the-commission-final.zip';
+    expect(formatShortJobSource({ sourceType: 'file', source })).toBe(
+      'annual-report-of…n-final.zip',
+    );
   });
 });
 

@@ -19,6 +19,11 @@ export function formatJobSource({ sourceType, source }: JobSource): string {
   return sourceType === 'url' ? getSiteName(source) : source;
 }
 
+/** Elides the middle of a long source, so that the details after it in a caption stay visible. */
+export function formatShortJobSource(job: JobSource): string {
+  return formatJobSource(job).replace(/^(.{16}).{2,}(.{11})$/u, '$1…$2');
+}
+
 /** Returns the title of a job that has no document. */
 export function formatJobTitle(job: JobSource): string {
   return job.sourceType === 'url' ? formatDisplayUrl(job.source) : formatJobSource(job);

@@ -2,6 +2,7 @@ export const IMPORT_ERROR_MESSAGES = {
   noHtmlInArchive: 'No HTML file found in archive.',
   emptyFile: 'This file is empty.',
   unsupportedFile: 'This type of file isn’t supported. Choose an HTML, MHTML, ZIP or PDF file.',
+  unsupportedEncoding: 'This file’s text encoding isn’t supported. Save it as UTF-8.',
   fileTooLarge: 'This file is larger than 100 MB.',
   archiveTooLarge: 'This archive is larger than 500 MB when unpacked.',
   tooManyArchiveEntries: 'This archive holds more than 20,000 files.',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getErrorIcon } from '@/components/errorIcons';
 import { RecentRow } from '@/components/RecentRow';
-import { formatJobSource, formatJobTitle } from '@/domain/conversionHistory';
+import { formatShortJobSource, formatJobTitle } from '@/domain/conversionHistory';
 import { formatPageCount } from '@/domain/formatDocument';
 import type { JobListItem } from '@/storage/JobRepository';
 
@@ -47,7 +47,9 @@ export function ConversionRow({ job, dateText, hasSeparator }: ConversionRowProp
   return (
     <RecentRow
       title={document.title}
-      caption={[formatJobSource(job), formatPageCount(document.pageCount), dateText].join(' · ')}
+      caption={[formatShortJobSource(job), formatPageCount(document.pageCount), dateText].join(
+        ' · ',
+      )}
       thumbnailUri={thumbnailUri}
       isLocked={document.encrypted}
       hasSeparator={hasSeparator}

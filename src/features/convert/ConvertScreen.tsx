@@ -33,7 +33,7 @@ export function ConvertScreen({ navigation, route }: ConvertScreenProps): ReactN
 
   const consumeParams = useEffectEvent(() => {
     closeImport();
-    if (sharedUrl) urlForm.changeText(sharedUrl);
+    if (sharedUrl) urlForm.receiveSharedUrl(sharedUrl);
     if (sharedFileUri) startImport({ uri: sharedFileUri });
     if (opensFilePicker) pickFile();
     // Otherwise a second share of the same link would not change the parameters.
@@ -58,7 +58,8 @@ export function ConvertScreen({ navigation, route }: ConvertScreenProps): ReactN
           onClose={closeImport}
         />
       ) : (
-        <Screen isScrollable hasTabBar>
+        // A new key resets the scroll position, so that a shared link is in view.
+        <Screen key={urlForm.shareCount} isScrollable hasTabBar>
           <View style={styles.sources}>
             <TabHeader title="Convert" subtitle="Web pages and HTML to PDF, on this device" />
             <UrlCard form={urlForm} />

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Globe from 'lucide-react-native/icons/globe';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,8 +12,13 @@ import { spacing } from '@/theme/metrics';
 
 import type { UrlForm } from './useUrlForm';
 
+/** In a narrower window the Paste button would clip a placeholder that has the scheme. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 350;
+
 export function UrlCard({ form }: { form: UrlForm }): ReactNode {
   const inputRef = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
 
   function handleSubmit(): void {
     if (form.text.trim() === '') inputRef.current?.focus();
@@ -31,7 +36,7 @@ export function UrlCard({ form }: { form: UrlForm }): ReactNode {
       <TextField
         ref={inputRef}
         label="Web page URL"
-        placeholder="https://example.com"
+        placeholder={isNarrow ? 'example.com' : 'https://example.com'}
         value={form.text}
         error={form.errorMessage}
         onChangeText={form.changeText}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import type { ArchivePage } from '@/bridge/engine/importOperations';
 import { playErrorHaptic } from '@/components/haptics';
 import { showErrorToast } from '@/components/toasts';
 import { useAsyncAction } from '@/components/useAsyncAction';
-import type { ArchivePage } from '@/bridge/engine/importOperations';
 import { toAppError, type AppError } from '@/domain/errors';
 import { getFileNameFromUri } from '@/domain/importedFile';
 import { useAdapters, useServices } from '@/runtime/RuntimeProvider';

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import type { IncomingShare } from '@/adapters/deviceApis';
 import { showErrorToast, showToast } from '@/components/toasts';
 import type { MainTabParamList, RootStackParamList } from '@/domain/routes';
-import { extractUrl } from '@/domain/url';
+import { findAddress } from '@/domain/urlInput';
 import { useAdapters, useServices } from '@/runtime/RuntimeProvider';
 import type { Services } from '@/services/Services';
 
@@ -34,7 +34,7 @@ async function hasUnsavedWork(
 
 function toConvertParams(share: IncomingShare): ConvertParams {
   if (share.type === 'file') return { sharedFileUri: share.uri };
-  const sharedUrl = extractUrl(share.text);
+  const sharedUrl = findAddress(share.text);
   return sharedUrl === null ? undefined : { sharedUrl };
 }
 

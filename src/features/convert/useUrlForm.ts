@@ -5,26 +5,20 @@ import { Keyboard } from 'react-native';
 
 import { showErrorToast, showToast } from '@/components/toasts';
 import { useAsyncAction } from '@/components/useAsyncAction';
-import { getUserMessage, toAppError, type AppError } from '@/domain/errors';
-import { extractUrl, parseHttpsUrl } from '@/domain/url';
+import { getUserMessage } from '@/domain/errors';
+import { parseHttpsUrl } from '@/domain/url';
+import { findAddress, validateUrl } from '@/domain/urlInput';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { createJob } from '@/services/conversion/createJob';
 
 export interface UrlForm {
   text: string;
   errorMessage: string | null;
+  shareCount: number;
   changeText: (text: string) => void;
+  receiveSharedUrl: (url: string) => void;
   pasteText: () => void;
   submitUrl: () => void;
-}
-
-function validateUrl(text: string): AppError | null {
-  try {
-    parseHttpsUrl(text);
-    return null;
-  } catch (error) {
-    return toAppError(error);
-  }
 }
 
 export function useUrlForm(): UrlForm {
@@ -32,6 +26,7 @@ export function useUrlForm(): UrlForm {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [shareCount, setShareCount] = useState(0);
   const submittedJobIdRef = useRef<string | null>(null);
 
   // An incomplete address is not an error while it is typed, but a complete wrong scheme is.
@@ -54,9 +49,13 @@ export function useUrlForm(): UrlForm {
     }, [services, changeText]),
   );
 
+  function receiveSharedUrl(url: string): void {
+    changeText(url);
+    setShareCount(shareCount + 1);
+  }
+
   const pasteAction = useAsyncAction(async () => {
-    const clipboardText = (await Clipboard.getStringAsync()).trim();
-    const url = extractUrl(clipboardText) ?? (validateUrl(clipboardText) ? null : clipboardText);
+    const url = findAddress(await Clipboard.getStringAsync());
     if (url === null) showToast('There’s no link to paste. Copy one first.', 'error');
     else changeText(url);
   });
@@ -73,7 +72,9 @@ export function useUrlForm(): UrlForm {
   return {
     text,
     errorMessage: error && isErrorVisible ? getUserMessage(error) : null,
+    shareCount,
     changeText,
+    receiveSharedUrl,
     pasteText: pasteAction.run,
     submitUrl: submitAction.run,
   };

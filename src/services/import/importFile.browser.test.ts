@@ -29,6 +29,7 @@ function createZipWithEntries(entryCount: number): Buffer {
 const REFUSED_FILES: [string, string, () => string | Uint8Array][] = [
   ['blank.html', 'emptyFile', () => ' \r\n'],
   ['notes.txt', 'unsupportedFile', () => 'Plain text'],
+  ['mail.html', 'unsupportedEncoding', () => '<meta charset="iso-2022-kr">'],
   ['letter.docx', 'unsupportedFile', () => createZip({ 'word/document.xml': '<w/>' })],
   ['photos.zip', 'noHtmlInArchive', () => createZip({ 'a.png': '', '__MACOSX/._a.html': '' })],
   ['truncated.zip', 'damagedArchive', () => createZip({ 'index.html': 'Text' }).subarray(0, 50)],

@@ -1,6 +1,7 @@
 import type { TextResource } from '../html/resources/ResourceStore';
+import type { DocumentContext } from './DocumentContext';
 import { findElements, updateAttribute } from './elements';
-import { embedResources, type DocumentContext } from './embedResources';
+import { embedResources } from './embedResources';
 import { normalizeDocument } from './normalizeDocument';
 import { prependOfflinePolicy } from './offlinePolicy';
 import { applyPrintStyles } from './printStyles';
