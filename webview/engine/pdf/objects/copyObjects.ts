@@ -34,7 +34,8 @@ export function createObjectCopier(
 
   function copyDict(dict: PDFDict): PDFDict {
     const copy = PDFDict.withContext(target);
-    for (const [key, value] of dict.entries()) copy.set(key, copyValue(value));
+    // entries() would allocate an array for each entry.
+    for (const key of dict.keys()) copy.set(key, copyValue(dict.get(key) ?? PDFNull));
     return copy;
   }
 
