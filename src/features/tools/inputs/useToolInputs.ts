@@ -28,6 +28,12 @@ interface ToolInputs {
   opening: InputOpening;
 }
 
+// A double tap on the closing sheet confirms the same documents twice.
+function appendInputs(inputs: ToolInput[], addedInputs: ToolInput[]): ToolInput[] {
+  const uris = new Set(inputs.map(({ uri }) => uri));
+  return [...inputs, ...addedInputs.filter(({ uri }) => !uris.has(uri))];
+}
+
 /** Holds a tool's inputs. The picker's copies of files are deleted when the caller unmounts. */
 export function useToolInputs({
   toolId,
@@ -50,7 +56,8 @@ export function useToolInputs({
       try {
         const opened = await openSelection(services, selection, signal);
         setRejectedFiles(opened.rejectedFiles);
-        if (acceptsMultipleInputs(toolId)) setInputs((current) => [...current, ...opened.inputs]);
+        if (acceptsMultipleInputs(toolId))
+          setInputs((current) => appendInputs(current, opened.inputs));
         else if (opened.inputs.length > 0) setInputs(opened.inputs);
       } finally {
         setIsReadingFiles(false);

@@ -7,7 +7,7 @@ describe('createGridLayout', () => {
   it.each([
     [288, 3],
     [358, 3],
-    [788, 6],
+    [788, 5],
   ])('fills a width of %i with %i columns', (width, expectedColumnCount) => {
     const { columnCount, columnPitch, pageSize } = createGridLayout(width, GRID_SPACING);
     expect(columnCount).toBe(expectedColumnCount);

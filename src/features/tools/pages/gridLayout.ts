@@ -1,6 +1,7 @@
 import { clamp, type Point, type Size } from '../geometry';
 
 const MIN_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 5;
 
 /** The page number below a page, with its gap. */
 const PAGE_NUMBER_HEIGHT = 26;
@@ -29,7 +30,7 @@ export function createGridLayout(
   aspectRatio = MIN_ASPECT_RATIO,
 ): GridLayout {
   const preferredColumnCount = Math.round((width + columnGap) / (preferredPageWidth + columnGap));
-  const columnCount = Math.max(MIN_COLUMN_COUNT, preferredColumnCount);
+  const columnCount = clamp(preferredColumnCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
   const columnPitch = (width + columnGap) / columnCount;
   const pageWidth = columnPitch - columnGap;
   const pageHeight = Math.ceil(pageWidth / clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO));

@@ -32,7 +32,7 @@ export function CropSizeLabel({
   useAnimatedReaction(
     () => formatCropSize(liveRect.get(), widthMm, heightMm),
     (currentText, previousText) => {
-      if (currentText !== previousText) scheduleOnRN(setText, currentText);
+      if (previousText !== null && currentText !== previousText) scheduleOnRN(setText, currentText);
     },
   );
   return <PageCounter text={text} placement="inline" />;
