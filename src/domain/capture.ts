@@ -34,6 +34,8 @@ export interface PageCapture {
   colorScheme: ColorScheme;
   /** The font faces that the page used; the others are not fetched. */
   usedFontKeys: string[];
+  /** The stylesheets that the page loaded, which can be stored before the HTML is parsed. */
+  stylesheetUrls?: string[];
   warnings: ConversionWarning[];
 }
 

@@ -18,6 +18,9 @@ export const TARGET_ATTRIBUTE = 'data-pagefold-target';
 /** An image's intrinsic width in CSS pixels, which `srcset` can make differ from its pixel width. */
 export const INTRINSIC_WIDTH_ATTRIBUTE = 'data-pagefold-intrinsic-width';
 
+/** The width in CSS pixels at which the page showed an image. Article mode has no page styles. */
+export const DISPLAYED_WIDTH_ATTRIBUTE = 'data-pagefold-displayed-width';
+
 /** The element is a link that replaces a frame or player whose content could not be read. */
 export const EMBED_LINK_ATTRIBUTE = 'data-pagefold-embed-link';
 

@@ -1,8 +1,14 @@
+import { MAX_RESOURCE_URL_LENGTH } from '@/domain/capture';
+
 /** A valid URL that loads nothing. */
 export const EMPTY_URL = 'data:,';
 
 export function isDataUrl(url: string): boolean {
   return /^data:/i.test(url);
+}
+
+export function isFetchableUrl(url: string): boolean {
+  return url.length <= MAX_RESOURCE_URL_LENGTH && /^(https?|blob):/.test(url);
 }
 
 /** Makes `reference` absolute. A fragment and a data URL are returned unchanged. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   MAX_CAPTURE_LENGTH,
   MAX_RESOURCE_BYTES,
+  MAX_RESOURCE_COUNT,
   MAX_RESOURCE_URL_LENGTH,
   TRANSFER_CHUNK_LENGTH,
   type ResourceReference,
@@ -56,6 +57,7 @@ export const CAPTURE_RESULT_SCHEMAS = {
     title: z.string().max(1000),
     colorScheme: z.enum(['light', 'dark']),
     usedFontKeys: z.array(z.string().max(1000)).max(5000),
+    stylesheetUrls: z.array(z.string().max(MAX_RESOURCE_URL_LENGTH)).max(MAX_RESOURCE_COUNT),
     unmatchedRuleCount: z.int().nonnegative(),
     /** The number of screens after which scrolling stopped, or null if it reached the end. */
     truncatedScreenCount: z.int().nonnegative().nullable(),

@@ -66,9 +66,18 @@ export async function capturePage(
       );
     });
     onProgress?.(1);
-    const { url, title, colorScheme, usedFontKeys } = result;
+    const { url, title, colorScheme, usedFontKeys, stylesheetUrls } = result;
     const warnings = listWarnings(result);
-    return { directoryUri, htmlUri, url, title, colorScheme, usedFontKeys, warnings };
+    return {
+      directoryUri,
+      htmlUri,
+      url,
+      title,
+      colorScheme,
+      usedFontKeys,
+      stylesheetUrls,
+      warnings,
+    };
   } catch (error) {
     // A page that has navigated or crashed cannot answer, and `error` is the one to report.
     await Promise.allSettled([

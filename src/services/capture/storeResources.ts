@@ -61,15 +61,25 @@ export async function storeResources(
     onProgress?.(totals.fraction);
   }
 
-  await translateWriteError(fileSystem, () => fileSystem.writeText(resourceIndexUri, ''));
-  let references: ResourceReference[];
-  do {
-    references = (await engine.runOperation('listResources', storedCapture, { signal }))
+  /** Returns whether a stylesheet was among the new references, since it can hold further ones. */
+  async function storeNewReferences(references: ResourceReference[]): Promise<boolean> {
+    const newReferences = references
       .filter(({ url }) => !requestedUrls.has(url))
       .slice(0, MAX_RESOURCE_COUNT - requestedUrls.size);
-    references.forEach(({ url }) => requestedUrls.add(url));
-    await limiter.map(references, storeReference).finally(() => limiter.clearQueue());
-  } while (references.some(({ type }) => type === 'stylesheet'));
+    newReferences.forEach(({ url }) => requestedUrls.add(url));
+    await limiter.map(newReferences, storeReference).finally(() => limiter.clearQueue());
+    return newReferences.some(({ type }) => type === 'stylesheet');
+  }
+
+  await translateWriteError(fileSystem, () => fileSystem.writeText(resourceIndexUri, ''));
+  await storeNewReferences(
+    (capture.stylesheetUrls ?? []).map((url) => ({ url, type: 'stylesheet' })),
+  );
+  let hasNewStylesheet = true;
+  while (hasNewStylesheet) {
+    const references = await engine.runOperation('listResources', storedCapture, { signal });
+    hasNewStylesheet = await storeNewReferences(references);
+  }
   onProgress?.(1);
   return storedCapture;
 }

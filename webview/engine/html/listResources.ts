@@ -1,40 +1,29 @@
-import {
-  MAX_RESOURCE_COUNT,
-  MAX_RESOURCE_URL_LENGTH,
-  type ResourceReference,
-  type StoredCapture,
-} from '@/domain/capture';
+import { MAX_RESOURCE_COUNT, type ResourceReference, type StoredCapture } from '@/domain/capture';
 
-import { removeFragment } from '../../dom/urls';
+import { isFetchableUrl, removeFragment } from '../../dom/urls';
 import { isFontFaceNeeded, listFontFaceRules } from './css/fontFaces';
-import { loadStylesheets } from './css/loadStylesheets';
 import { listImageReferences } from './inline/imageReferences';
 import { listSpriteUrls } from './inline/inlineSprites';
-import { readCapture } from './parseCapture';
-
-function isFetchable(url: string): boolean {
-  return url.length <= MAX_RESOURCE_URL_LENGTH && /^(https?|blob):/.test(url);
-}
+import { cacheCapture, parseCapture } from './parseCapture';
 
 /** Lists what the capture's HTML and its stored stylesheets use, the most important first. */
 export async function listResources(capture: StoredCapture): Promise<ResourceReference[]> {
-  const { scopes, resources } = await readCapture(capture);
+  const parsedCapture = await parseCapture(capture);
+  const { scopes, stylesheets, missingStylesheetUrls } = parsedCapture;
   const references = new Map<string, ResourceReference>();
   function addReference(reference: string, type: ResourceReference['type']): void {
-    if (!isFetchable(reference)) return;
+    if (!isFetchableUrl(reference)) return;
     const url = removeFragment(reference);
     if (!references.has(url)) references.set(url, { url, type });
   }
 
-  const stylesheets = await loadStylesheets(scopes, capture.url, (url) => {
-    addReference(url, 'stylesheet');
-    return resources.readText(url);
-  });
+  missingStylesheetUrls.forEach((url) => addReference(url, 'stylesheet'));
   stylesheets
     .flatMap(({ root }) => listFontFaceRules(root))
     .filter((face) => isFontFaceNeeded(face, capture.usedFontKeys))
     .forEach(({ url }) => addReference(url, 'font'));
   const imageUrls = listImageReferences(scopes, stylesheets).flatMap(({ urls }) => urls);
   [...listSpriteUrls(scopes), ...imageUrls].forEach((url) => addReference(url, 'image'));
+  cacheCapture(parsedCapture);
   return [...references.values()].slice(0, MAX_RESOURCE_COUNT);
 }

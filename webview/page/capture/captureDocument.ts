@@ -1,12 +1,12 @@
 import type { PageRequests, PageResults } from '@/bridge/page/pageApi';
-import { MAX_CAPTURE_LENGTH, MAX_ELEMENT_COUNT, MAX_RESOURCE_URL_LENGTH } from '@/domain/capture';
+import { MAX_CAPTURE_LENGTH, MAX_ELEMENT_COUNT } from '@/domain/capture';
 import type { SelectionRule } from '@/domain/conversionJob';
 import { AppError } from '@/domain/errors';
 
-import { listUsedFontKeys } from '../../dom/fontKeys';
 import { createMarkup, serializeDocument } from '../../dom/serializeHtml';
 import { planSelection } from '../selection/planSelection';
 import { suspendSelectionPreview } from '../selection/selectionPreview';
+import { describeDocument } from './describeDocument';
 import { getFrameDocument, listElements } from './listElements';
 import { finishAnimations, readScriptAnimationStyles } from './loading/animations';
 import { isResponsiveImage, loadLazyElements } from './loading/loadLazyElements';
@@ -20,8 +20,6 @@ import { isResizeObserved } from './monitor/viewportListeners';
 import { createPageSerializer } from './serializePage';
 import { startTransfer } from './transfers';
 import { createListOverrides } from './transforms/writeVirtualizedRows';
-
-const MAX_TITLE_LENGTH = 400;
 
 /** The progress at the start and at the end of scrolling. */
 const SCROLL_START_FRACTION = 0.2;
@@ -62,8 +60,6 @@ function serializeCapture(
 ): CaptureResult {
   const { revealedStyles, virtualizedLists, truncatedScreenCount } = scrollResult;
   finishAnimations();
-  // Fonts are requested by layout, which a page without scripts may not have had yet.
-  document.documentElement.getBoundingClientRect();
   const { excludedNodes, styleOverrides, unmatchedRules } = planSelection(selectionRules);
   const serializer = createPageSerializer({
     excludedNodes,
@@ -78,14 +74,9 @@ function serializeCapture(
   const html = serializeDocument(document, serializer);
   assertWithinLimit('html.length', html.length, MAX_CAPTURE_LENGTH);
 
-  const frames = [...document.querySelectorAll('iframe, frame, object')];
-  const documents = [document, ...frames.flatMap((frame) => getFrameDocument(frame) ?? [])];
   return {
     html: startTransfer(html),
-    url: location.href.slice(0, MAX_RESOURCE_URL_LENGTH),
-    title: [...document.title].slice(0, MAX_TITLE_LENGTH).join(''),
-    colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
-    usedFontKeys: [...new Set(documents.flatMap(listUsedFontKeys))],
+    ...describeDocument(),
     unmatchedRuleCount: unmatchedRules.length,
     truncatedScreenCount,
   };

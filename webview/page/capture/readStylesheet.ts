@@ -1,17 +1,17 @@
 import { getCssSource, isSheetEdited } from './monitor/hiddenState';
 
-function listRules(sheet: CSSStyleSheet): CSSRule[] | null {
+function getRuleList(sheet: CSSStyleSheet): CSSRuleList | null {
   try {
-    return [...sheet.cssRules];
+    return sheet.cssRules;
   } catch {
     // The rules of a cross-origin stylesheet are not readable.
     return null;
   }
 }
 
-function formatRules(rules: CSSRule[]): string {
+function formatRules(rules: Iterable<CSSRule>): string {
   // A constructed stylesheet drops import rules, so they are left out of the comparison.
-  return rules.map(({ cssText }) => (cssText.startsWith('@import') ? '' : cssText)).join('');
+  return [...rules].map(({ cssText }) => (cssText.startsWith('@import') ? '' : cssText)).join('');
 }
 
 function matchesSource(sheet: CSSStyleSheet, sourceText: string): boolean {
@@ -19,17 +19,29 @@ function matchesSource(sheet: CSSStyleSheet, sourceText: string): boolean {
   if (document.scripts.length === 0) return true;
   const sourceSheet = new CSSStyleSheet();
   sourceSheet.replaceSync(sourceText);
-  return formatRules([...sourceSheet.cssRules]) === formatRules(listRules(sheet) ?? []);
+  return formatRules(sourceSheet.cssRules) === formatRules(getRuleList(sheet) ?? []);
 }
 
 /** Returns the current rules of `sheet` as text, or null if the page may not read them. */
 export function readRules(sheet: CSSStyleSheet): string | null {
-  const rules = listRules(sheet);
-  return rules && rules.map((rule) => getCssSource(rule) ?? rule.cssText).join('\n');
+  const rules = getRuleList(sheet);
+  return rules && [...rules].map((rule) => getCssSource(rule) ?? rule.cssText).join('\n');
 }
 
 /** Returns `sourceText`, which is lossless, unless a script has since changed the rules. */
 export function readStylesheet(sheet: CSSStyleSheet, sourceText: string | undefined): string {
   if (sourceText !== undefined && matchesSource(sheet, sourceText)) return sourceText;
   return readRules(sheet) ?? '';
+}
+
+/** Lists the URL of `sheet` and those of its readable imports. */
+export function listStylesheetUrls(sheet: CSSStyleSheet): string[] {
+  const urls = sheet.href ? [sheet.href] : [];
+  for (const rule of getRuleList(sheet) ?? []) {
+    // Imports precede all style rules.
+    if (rule instanceof CSSStyleRule) break;
+    if (rule instanceof CSSImportRule && rule.styleSheet)
+      urls.push(...listStylesheetUrls(rule.styleSheet));
+  }
+  return urls;
 }

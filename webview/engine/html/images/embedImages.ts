@@ -25,20 +25,42 @@ interface EmbedOptions {
   reportProgress: ProgressReporter;
 }
 
+function getDisplayedArea(
+  objectUrls: string[],
+  images: SnapshotImages,
+  scales: DisplayScales,
+): number {
+  return objectUrls.reduce((area, objectUrl) => {
+    const { width = 0, height = 0 } = images.get(objectUrl) ?? {};
+    return area + width * height * Math.min(scales.get(objectUrl) ?? 0, 1) ** 2;
+  }, 1);
+}
+
+/** Returns the images at `dpi`, or an estimate of their total size once they exceed `maxSizeBytes`. */
 async function encodeImages(
-  { images, displayScales, pixelsPerInch, reportProgress }: EmbedOptions,
-  dpi: number,
-): Promise<Map<string, EncodedImage>> {
+  objectUrls: string[],
+  { images, displayScales, pixelsPerInch, dpi, maxSizeBytes, reportProgress }: EmbedOptions,
+): Promise<Map<string, EncodedImage> | { estimatedBytes: number }> {
   const encodedImages = new Map<string, EncodedImage>();
+  let sizeBytes = 0;
   // One at a time: a decoded photo takes tens of megabytes.
-  for (const [objectUrl, image] of images) {
+  for (const [index, objectUrl] of objectUrls.entries()) {
+    const image = images.get(objectUrl);
     const displayScale = displayScales.get(objectUrl);
-    if (displayScale === undefined) continue;
-    encodedImages.set(
-      objectUrl,
-      await encodeImage(objectUrl, image, (displayScale * dpi) / pixelsPerInch),
-    );
-    reportProgress(encodedImages.size / displayScales.size);
+    if (!image || displayScale === undefined) continue;
+    const encodedImage =
+      encodedImages.get(objectUrl) ??
+      (await encodeImage(objectUrl, image, (displayScale * dpi) / pixelsPerInch));
+    encodedImages.set(objectUrl, encodedImage);
+    sizeBytes += encodedImage.dataUrl.length;
+    if (sizeBytes > maxSizeBytes) {
+      const measureArea = (urls: string[]): number => getDisplayedArea(urls, images, displayScales);
+      return {
+        estimatedBytes:
+          (sizeBytes * measureArea(objectUrls)) / measureArea(objectUrls.slice(0, index + 1)),
+      };
+    }
+    reportProgress(index / objectUrls.length);
   }
   return encodedImages;
 }
@@ -67,18 +89,17 @@ export async function embedImages(
   const availableBytes = options.maxSizeBytes - new TextEncoder().encode(html).length;
   let { dpi } = options;
   while (availableBytes >= 0) {
-    const encodedImages = await encodeImages(options, dpi);
-    const imageBytes = objectUrls.reduce(
-      (total, objectUrl) => total + (encodedImages.get(objectUrl)?.dataUrl.length ?? 0),
-      0,
-    );
-    if (imageBytes <= availableBytes) {
-      return { html: replaceObjectUrls(html, options.images, encodedImages), dpi };
-    }
+    const result = await encodeImages(objectUrls, {
+      ...options,
+      dpi,
+      maxSizeBytes: availableBytes,
+    });
+    if (result instanceof Map)
+      return { html: replaceObjectUrls(html, options.images, result), dpi };
     if (dpi === MIN_DPI) break;
     dpi = Math.max(
       MIN_DPI,
-      Math.floor(dpi * Math.sqrt(availableBytes / imageBytes) * DPI_ESTIMATE_FACTOR),
+      Math.floor(dpi * Math.sqrt(availableBytes / result.estimatedBytes) * DPI_ESTIMATE_FACTOR),
     );
   }
   throw new AppError(

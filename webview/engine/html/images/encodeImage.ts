@@ -66,7 +66,10 @@ export async function encodeImage(
   const element = canKeepFile(image, scale) ? null : await loadImageElement(objectUrl);
   const context =
     element && document.createElement('canvas').getContext('2d', { willReadFrequently: true });
-  if (!element || !context) return { dataUrl: await encodeDataUrl(image.blob), width: image.width };
+  if (!element || !context) {
+    const bytes = new Uint8Array(await image.blob.arrayBuffer());
+    return { dataUrl: encodeDataUrl({ bytes, contentType: image.blob.type }), width: image.width };
+  }
 
   const { canvas } = context;
   const canvasScale = Math.min(

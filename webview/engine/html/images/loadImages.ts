@@ -90,7 +90,8 @@ export async function loadImages(
   );
   const replacements = new Map<string, string>();
   await createLimiter(MAX_CONCURRENT_READS).map(urls, async (url) => {
-    const blob = await resources.readBlob(url);
+    const file = await resources.readBytes(url);
+    const blob = file && new Blob([file.bytes], { type: file.contentType });
     const objectUrl = blob && (await addImage(images, blob, cssUrls.has(url)));
     replacements.set(url, objectUrl ?? EMPTY_URL);
     // A fragment selects a view of an SVG image.

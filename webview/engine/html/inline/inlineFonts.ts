@@ -11,12 +11,12 @@ async function createFontStyle(
   { document, resources }: ParsedCapture,
   { rule, key, url }: FontFaceRule,
 ): Promise<Element | null> {
-  const blob = await resources.readBlob(url);
-  if (!blob) return null;
+  const file = await resources.readBytes(url);
+  if (!file) return null;
   rule.walkDecls(/^(src|font-display)$/i, (declaration) => void declaration.remove());
   // The print step does not wait for fonts, and any other value hides text while they load.
   rule.append({ prop: 'font-display', value: 'swap' });
-  rule.append({ prop: 'src', value: `url(${await encodeDataUrl(blob)})` });
+  rule.append({ prop: 'src', value: `url(${encodeDataUrl(file)})` });
   const style = document.createElement('style');
   style.setAttribute(FONT_KEY_ATTRIBUTE, key);
   style.textContent = escapeStyleText(rule.toString());

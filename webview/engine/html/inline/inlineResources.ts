@@ -2,11 +2,10 @@ import type { StoredCapture } from '@/domain/capture';
 import type { ConversionWarning } from '@/domain/warnings';
 
 import { serializeDoctype } from '../../../dom/serializeHtml';
-import { loadStylesheets } from '../css/loadStylesheets';
 import { resolveMediaRules, type MediaEnvironment } from '../css/resolveMediaRules';
 import { writeStylesheets } from '../css/writeStylesheets';
 import { loadImages, type SnapshotImages } from '../images/loadImages';
-import { takeCapture } from '../parseCapture';
+import { parseCapture } from '../parseCapture';
 import { addBaseStyles } from './addBaseStyles';
 import { listImageReferences } from './imageReferences';
 import { inlineFonts } from './inlineFonts';
@@ -18,16 +17,10 @@ export async function inlineResources(
   matchesQuery: MediaEnvironment['matchesQuery'],
   images: SnapshotImages,
 ): Promise<{ html: string; warnings: ConversionWarning[] }> {
-  const parsedCapture = await takeCapture(capture);
-  const { document, scopes, resources } = parsedCapture;
-  const missingStylesheetUrls = new Set<string>();
+  const parsedCapture = await parseCapture(capture);
+  const { document, scopes, resources, stylesheets, missingStylesheetUrls } = parsedCapture;
 
   await inlineSprites(scopes, resources);
-  const stylesheets = await loadStylesheets(scopes, capture.url, async (url) => {
-    const source = await resources.readText(url);
-    if (!source) missingStylesheetUrls.add(url);
-    return source;
-  });
   for (const { root } of stylesheets) {
     resolveMediaRules(root, { colorScheme: capture.colorScheme, matchesQuery });
   }
@@ -41,7 +34,7 @@ export async function inlineResources(
   return {
     html: serializeDoctype(document) + document.documentElement.outerHTML,
     warnings: [
-      { code: 'missingStylesheets', value: missingStylesheetUrls.size },
+      { code: 'missingStylesheets', value: missingStylesheetUrls.length },
       { code: 'missingFonts', value: missingFontCount },
     ],
   };

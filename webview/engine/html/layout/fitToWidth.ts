@@ -1,4 +1,13 @@
-import { holdsMostText, isReplaced, listBoxes, setStyle, TOLERANCE_PX, type Box } from './boxes';
+import {
+  holdsMostText,
+  isReplaced,
+  isRootOrBody,
+  listBoxes,
+  setStyle,
+  TOLERANCE_PX,
+  updateStyles,
+  type Box,
+} from './boxes';
 import { findOverflows, type Overflow } from './findOverflows';
 import { compactTables, scaleOverflows, zoomOverflows } from './shrinkOverflows';
 import { getBlockBox, wrapLongText, wrapScrollingRows } from './wrapOverflows';
@@ -90,8 +99,10 @@ export function fitToWidth(
 /** Clips what is left outside the page, since the print step would shrink every page to show it. */
 export function clipPageOverflow(root: Box, pageWidthPx: number): void {
   const { body, scrollingElement } = root.element.ownerDocument;
-  setStyle(root, { overflow: 'visible' });
-  setStyle({ element: body }, { overflow: 'visible' });
+  // Releases a scroll lock.
+  updateStyles([root, ...root.children.filter(isRootOrBody)], ({ style }) =>
+    style.overflow === 'visible' ? null : { overflow: 'visible' },
+  );
   if ((scrollingElement ?? body).scrollWidth <= Math.ceil(pageWidthPx)) return;
   // The root's value goes to the viewport, which makes the body's value apply to the body.
   setStyle(root, { 'overflow-x': 'clip' });

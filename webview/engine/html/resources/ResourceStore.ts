@@ -3,13 +3,18 @@ import type { StoredResource } from '@/domain/capture';
 import { isDataUrl, removeFragment } from '../../../dom/urls';
 import { readFileRange, readTextFile } from '../../files';
 
+export interface BinaryResource {
+  bytes: Uint8Array<ArrayBuffer>;
+  contentType: string;
+}
+
 export interface TextResource {
   text: string;
   /** The URL against which the text's own references resolve. */
   baseUrl: string;
 }
 
-function decodeText(bytes: ArrayBuffer, contentType: string): string {
+function decodeText({ bytes, contentType }: BinaryResource): string {
   const utf8Text = new TextDecoder().decode(bytes);
   if (!utf8Text.includes('\uFFFD')) return utf8Text;
   const [, charset = 'windows-1252'] =
@@ -22,9 +27,11 @@ function decodeText(bytes: ArrayBuffer, contentType: string): string {
   }
 }
 
-async function decodeDataUrl(url: string): Promise<Blob | null> {
+async function decodeDataUrl(url: string): Promise<BinaryResource | null> {
   try {
-    return await (await fetch(url)).blob();
+    const response = await fetch(url);
+    const contentType = response.headers.get('Content-Type') ?? '';
+    return { bytes: new Uint8Array(await response.arrayBuffer()), contentType };
   } catch {
     // The URL is malformed, so the page could not load it either.
     return null;
@@ -43,22 +50,26 @@ export class ResourceStore {
     }
   }
 
+  hasResource(url: string): boolean {
+    return this.resourcesByUrl.has(removeFragment(url));
+  }
+
   /** Returns null if the resource was not stored. */
-  async readBlob(url: string): Promise<Blob | null> {
+  async readBytes(url: string): Promise<BinaryResource | null> {
     if (isDataUrl(url)) return decodeDataUrl(url);
     const resource = this.resourcesByUrl.get(removeFragment(url));
     if (!resource) return null;
-    const bytes = await readFileRange(resource.fileUri, 0, resource.sizeBytes);
-    return new Blob([bytes], { type: resource.contentType });
+    const { fileUri, sizeBytes, contentType } = resource;
+    return { bytes: await readFileRange(fileUri, 0, sizeBytes), contentType };
   }
 
   async readText(url: string): Promise<TextResource | null> {
     const cachedResource = this.textsByUrl.get(url);
     if (cachedResource) return cachedResource;
-    const blob = await this.readBlob(url);
-    if (!blob) return null;
+    const binaryResource = await this.readBytes(url);
+    if (!binaryResource) return null;
     const resource = {
-      text: decodeText(await blob.arrayBuffer(), blob.type),
+      text: decodeText(binaryResource),
       baseUrl: this.resourcesByUrl.get(removeFragment(url))?.responseUrl ?? url,
     };
     this.textsByUrl.set(url, resource);

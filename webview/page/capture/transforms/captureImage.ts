@@ -1,5 +1,5 @@
 import { hasTagName } from '../../../dom/elements';
-import { INTRINSIC_WIDTH_ATTRIBUTE } from '../../../dom/markers';
+import { DISPLAYED_WIDTH_ATTRIBUTE, INTRINSIC_WIDTH_ATTRIBUTE } from '../../../dom/markers';
 import type { ElementMarkup } from '../../../dom/serializeHtml';
 import { EMPTY_URL, isDataUrl } from '../../../dom/urls';
 import { isResponsiveImage } from '../loading/loadLazyElements';
@@ -43,6 +43,9 @@ export function captureImage(element: Element, markup: ElementMarkup): void {
     attributes.delete('src');
   else if (source !== element.src) attributes.set('src', source);
 
+  if (element.naturalWidth > 0 && element.clientWidth > 0) {
+    attributes.set(DISPLAYED_WIDTH_ATTRIBUTE, String(element.width));
+  }
   if (isResponsiveImage(element) && source === element.currentSrc && element.naturalWidth > 0) {
     attributes.set(INTRINSIC_WIDTH_ATTRIBUTE, String(element.naturalWidth));
   }
