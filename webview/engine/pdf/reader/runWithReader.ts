@@ -11,9 +11,11 @@ import { openReader, type PdfReader } from './openReader';
 /** How long the last document stays open, so that its thumbnails do not each read the file. */
 const IDLE_TIMEOUT_MS = 15_000;
 
-/** A larger file is read in ranges, so that the time to its first page does not grow with it. */
+/** A larger file is read in ranges, so that its first pages need only a small part of it. */
 const MAX_WHOLE_FILE_BYTES = 2 * 1024 * 1024;
-const RANGE_BYTES = 128 * 1024;
+
+/** pdf.js reads every page dictionary on opening, and in a scan each lies in a range of its own. */
+const RANGE_BYTES = 32 * 1024;
 
 interface CacheEntry {
   source: PdfSource;
