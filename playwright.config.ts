@@ -9,7 +9,13 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS } },
+  use: {
+    launchOptions: {
+      executablePath: findChromium(),
+      // The headless shell would otherwise run the web view iframes on the app's thread.
+      args: [...CHROMIUM_ARGUMENTS, '--site-per-process'],
+    },
+  },
   projects: [
     { name: 'browser', testMatch: '**/*.browser.test.ts' },
     { name: 'app bundle', testDir: 'test/support', testMatch: 'appBundle.setup.ts' },

@@ -70,6 +70,7 @@ export const standInAdapters: DeviceAdapters = {
     isOnline: () => callServer('isOnline'),
     fetchMetadata: (url, signal) => callServerWithSignal(signal, 'fetchMetadata', url),
     async downloadFile({ signal, shouldReadBody, ...request }) {
+      // A callback cannot cross to the server, so it gets the headers of a separate HEAD request.
       if (shouldReadBody) {
         const metadata = await callServerWithSignal(signal, 'fetchMetadata', request.url);
         if (!shouldReadBody(metadata)) return metadata;

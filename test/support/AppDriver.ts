@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { IncomingShare, Printer } from '@/adapters/deviceApis';
+import type { DatabaseDriver, IncomingShare, Printer } from '@/adapters/deviceApis';
 import { openStorage, type Storage } from '@/storage/openStorage';
 
 import type { BundleSource } from '../../dev/server/appBundle';
@@ -14,7 +14,7 @@ import { startStandInServer, type StandInServer } from '../../dev/server/startSt
 import { STORAGE_PATH } from '../../dev/server/storageRoutes';
 import { seedDocument, type DocumentSeed } from './seedDocument';
 
-const { METRO_URL } = process.env;
+const METRO_URL = String(process.env.METRO_URL ?? '');
 
 /** With METRO_URL set, tests load the app from a running Metro and skip the static build. */
 export const BUNDLE_SOURCE: BundleSource = METRO_URL
@@ -24,6 +24,22 @@ export const BUNDLE_SOURCE: BundleSource = METRO_URL
 interface InputFile {
   name: string;
   content: string | Uint8Array;
+}
+
+/** A test shares its connection with the app, so BEGIN fails until the app's transaction ends. */
+function addBusyRetry(database: DatabaseDriver): DatabaseDriver {
+  return {
+    async openConnection() {
+      const connection = await database.openConnection();
+      return {
+        ...connection,
+        executeScript: (sql) =>
+          sql.startsWith('BEGIN')
+            ? expect(() => connection.executeScript(sql)).toPass({ intervals: [10] })
+            : connection.executeScript(sql),
+      };
+    },
+  };
 }
 
 /** Operates one simulated phone: everything around the app that a test cannot reach by tapping. */
@@ -39,7 +55,11 @@ export class AppDriver {
   static async create(page: Page, printer: Printer) {
     const device = await SimulatedDevice.create({ printer, hasInternet: false });
     const server = await startStandInServer({ device, bundleSource: BUNDLE_SOURCE, port: 0 });
-    return new AppDriver(page, device, await openStorage(device.apis), server);
+    const storage = await openStorage({
+      ...device.apis,
+      database: addBusyRetry(device.apis.database),
+    });
+    return new AppDriver(page, device, storage, server);
   }
 
   /** The document in the Preview's web view. */
