@@ -73,12 +73,20 @@ function removeEmptyBreaks(root: Box): void {
   emptyBreaks.forEach(([box, property]) => setStyle(box, { [property]: 'auto' }));
 }
 
+function measureTextBottom({ element }: Box): number {
+  const range = element.ownerDocument.createRange();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().bottom || element.getBoundingClientRect().bottom;
+}
+
 /** Returns the lowest edge of what `box` prints. Below `maxHeightPx`, a box counts as filled. */
 function measureContentBottom(box: Box, maxHeightPx: number): number {
   const { bottom, height } = getRect(box);
   if (!hasContent(box)) return -Infinity;
   const isFilled = height > 0 && Math.max(height, box.element.scrollHeight) <= maxHeightPx;
-  if (isFilled || hasOwnContent(box)) return bottom;
+  if (isFilled) return bottom;
+  if (box.ownText !== '') return measureTextBottom(box);
+  if (hasOwnContent(box)) return bottom;
   return box.children.reduce(
     (maxBottom, child) => Math.max(maxBottom, measureContentBottom(child, maxHeightPx)),
     -Infinity,

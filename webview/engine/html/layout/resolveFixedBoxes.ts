@@ -63,6 +63,10 @@ export function resolveFixedBoxes(root: Box, pageSize: SizePx, includesBars: boo
     .map((box) => ({ box, rect: getRect(box), role: classifyFixedBox(box, root, pageSize) }));
 
   for (const { box, rect, role } of fixedBoxes) {
+    // A shell's panes take their size from it until its scroll containers are expanded.
+    if (role === 'content' && rect.height <= pageSize.heightPx) {
+      setStyle(box, { 'box-sizing': 'border-box', height: `${rect.height}px` });
+    }
     if (role === 'content' || role === 'background') continue;
     if (role === 'obstruction' || !includesBars) hideBox(box);
     else setStyle(box, getPrintedStyle(role === 'dialog', rect, pageSize));
