@@ -133,7 +133,7 @@ figure :is(img, svg) {
 }
 
 figcaption {
-  margin-top: 0.5rem;
+  margin: 0.5rem 0 1.1rem;
 }
 
 :is(figcaption, td, th) p {

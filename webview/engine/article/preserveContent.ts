@@ -1,4 +1,5 @@
 // Rewrites markup that Readability would discard or that is unreadable without the page's styles.
+import { DISPLAYED_WIDTH_ATTRIBUTE } from '../../dom/markers';
 import { readText } from './elementText';
 import { renameElement } from './renameElement';
 
@@ -9,6 +10,9 @@ const FORMULA_SELECTOR =
 const LINE_NUMBER_SELECTOR = '.lineno, .linenos, .line-numbers-rows, .gutter, .rouge-gutter';
 const FOOTNOTE_SELECTOR =
   ':is(aside, footer):is([role^="doc-"][role*="note"], [class*="footnote"])';
+
+/** An image that the page shows at up to this width is an icon, an emoji or a portrait. */
+const MAX_ICON_WIDTH_PX = 160;
 
 /** Returns the outermost wrapper of `element` that adds no text or image to it. */
 function findOutermostWrapper(element: Element): Element {
@@ -82,6 +86,15 @@ export function preserveFigures(page: Document): void {
     if (previousElementSibling?.matches('p') || nextElementSibling?.matches('p'))
       removeWrappers(figure);
     figure.querySelectorAll('img, picture').forEach(removeWrappers);
+  }
+}
+
+export function preserveIconSizes(page: Document): void {
+  for (const image of page.querySelectorAll(`img[${DISPLAYED_WIDTH_ATTRIBUTE}]`)) {
+    const widthPx = Number(image.getAttribute(DISPLAYED_WIDTH_ATTRIBUTE));
+    if (widthPx === 0 || widthPx > MAX_ICON_WIDTH_PX) continue;
+    image.setAttribute('width', String(widthPx));
+    image.removeAttribute('height');
   }
 }
 

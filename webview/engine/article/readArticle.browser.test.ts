@@ -68,6 +68,10 @@ const RETAINED_CONTENT = {
     '<aside class="footnote" id="note"><p>Measured in spring.</p></aside>',
     'Measured in spring.',
   ],
+  'the displayed size of an icon': [
+    '<p>Done <img src="https://news.example/tick.svg" data-pagefold-displayed-width="16"></p>',
+    ' width="16"',
+  ],
   'a table': ['<table><tr><th>Year</th></tr><tr><td>1990</td></tr></table>', '<td>1990</td>'],
   'a link': [
     '<p>See <a href="https://news.example/tides">the tide table</a> for today.</p>',

@@ -12,6 +12,7 @@ import {
   preserveFigures,
   preserveFootnotes,
   preserveFormulas,
+  preserveIconSizes,
   preserveImageSources,
 } from './preserveContent';
 import { removeBoilerplate, removeHiddenElements, removePermalinks } from './removeBoilerplate';
@@ -30,6 +31,7 @@ const PREPARATION_STEPS = [
   markCaptions,
   preserveFigures,
   preserveImageSources,
+  preserveIconSizes,
   separateBylineParts,
 ];
 

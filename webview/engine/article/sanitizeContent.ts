@@ -44,7 +44,7 @@ function removeImages(content: Element): void {
     'figure',
     (figure) => !figure.querySelector('pre, table, blockquote, math'),
   );
-  removeMatches(content, 'img, svg:not([width$="ex"], svg *)');
+  removeMatches(content, 'img, svg:not([width$="ex"], svg *), figcaption:not(figure *)');
 }
 
 /** An image that fails to load would print a broken icon and its `alt` text, unless that is empty. */
