@@ -12,7 +12,7 @@ export function getIndexAfterMove(index: number, fromIndex: number, toIndex: num
   return index;
 }
 
-export interface MoveAction {
+interface MoveAction {
   name: 'moveToStart' | 'moveEarlier' | 'moveLater' | 'moveToEnd';
   label: string;
   /** Equals the item's own index if the move is impossible. */

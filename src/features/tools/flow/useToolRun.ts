@@ -11,7 +11,7 @@ import { useCancellableTask, type TaskState } from './useCancellableTask';
 
 export type ScreenResult = Exclude<ToolResult, { type: 'document' | 'unchanged' }>;
 
-export interface ToolRun {
+interface ToolRun {
   state: TaskState;
   result: ScreenResult | null;
   start: (operation: ToolOperation) => void;
