@@ -4,7 +4,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
@@ -69,9 +69,8 @@ function triggerSystemBack() {
 }
 
 async function performAccessibilityAction(label: string, actionName: string) {
-  fireEvent(await screen.findByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  const element = await screen.findByLabelText(label);
+  await fireEventAsync(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 it('cancels a running tool on the system back action, and returns to its options', async () => {
