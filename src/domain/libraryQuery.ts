@@ -1,6 +1,6 @@
 import type { Label, LibraryDocument } from './library';
 
-export type SortField = 'date' | 'name' | 'size';
+type SortField = 'date' | 'name' | 'size';
 
 export interface SortOrder {
   field: SortField;

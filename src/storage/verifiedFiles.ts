@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors';
 
 import { assertFreeSpace, translateWriteError } from './freeSpace';
 
-export async function getExistingFileSize(fileSystem: FileSystem, uri: string): Promise<number> {
+async function getExistingFileSize(fileSystem: FileSystem, uri: string): Promise<number> {
   const sizeBytes = await fileSystem.getFileSize(uri);
   if (sizeBytes === null) throw new AppError('fileMissing', `no file exists at uri ${uri}`);
   return sizeBytes;
