@@ -18,5 +18,5 @@ export async function extractArticle(
   const outputUri = `${capture.directoryUri}article-${createId()}.html`;
   const request = { htmlUri: capture.htmlUri, options, outputUri };
   const { title } = await engine.runOperation('extractArticle', request, task);
-  return { ...capture, htmlUri: outputUri, title: title || capture.title };
+  return { ...capture, htmlUri: outputUri, title: title || capture.title, stylesheetUrls: [] };
 }
