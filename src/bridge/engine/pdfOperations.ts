@@ -47,7 +47,7 @@ interface PdfTransform extends PdfSource {
 }
 
 export interface PdfOperations {
-  inspectPdf: { request: PdfSource; result: PdfSummary & { firstPageSize: SizePt } };
+  inspectPdf: { request: PdfSource; result: PdfSummary };
   /** Returns the image in memory, so no page of an encrypted PDF reaches the disk. */
   renderPage: { request: PdfSource & { pageNumber: number; widthPx: number }; result: PageImage };
   /** Writes the first page as a JPEG file. It takes no password, for the same reason. */

@@ -26,7 +26,7 @@ export function createDocumentInput(services: Services, document: LibraryDocumen
   return { uri, title, pageCount, sizeBytes, encrypted, document };
 }
 
-/** Takes over the picker's copy: it is deleted on rejection, and otherwise by `releaseInput`. */
+/** Deletes the picker's copy if it rejects. Otherwise the caller deletes it. */
 export async function openPickedFile(
   services: Services,
   { uri, name }: PickedFile,
@@ -62,11 +62,6 @@ export async function unlockInput(
   const source = { uri: input.uri, password };
   const { pageCount } = await services.engine.runOperation('inspectPdf', source);
   return { ...input, pageCount, password };
-}
-
-/** Deletes the temporary copy of a picked file. A Library document is left as it is. */
-export async function releaseInput(services: Services, input: ToolInput): Promise<void> {
-  if (!input.document) await services.fileSystem.deleteFile(input.uri);
 }
 
 export function toPdfSource({ uri, password, pageCount }: ToolInput): PdfSource {

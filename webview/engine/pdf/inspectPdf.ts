@@ -1,14 +1,11 @@
-import type { EngineRequest, EngineResult } from '@/bridge/engine/engineApi';
+import type { PdfSource, PdfSummary } from '@/bridge/engine/pdfOperations';
 
-import { getPageSize } from './reader/drawPage';
 import { runWithReader } from './reader/runWithReader';
 
-export function inspectPdf(
-  source: EngineRequest<'inspectPdf'>,
-): Promise<EngineResult<'inspectPdf'>> {
-  return runWithReader(source, async ({ document, isEncrypted }) => ({
-    pageCount: document.numPages,
-    isEncrypted,
-    firstPageSize: getPageSize(await document.getPage(1)),
-  }));
+export function inspectPdf(source: PdfSource): Promise<PdfSummary> {
+  return runWithReader(source, async ({ document, isEncrypted }) => {
+    // pdf.js also opens a file whose pages cannot be read.
+    await document.getPage(1);
+    return { pageCount: document.numPages, isEncrypted };
+  });
 }

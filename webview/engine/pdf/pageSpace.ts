@@ -1,6 +1,5 @@
 import type { PDFPage } from 'pdf-lib';
 
-import type { SizePt } from '@/bridge/engine/pdfOperations';
 import type { PagePoint } from '@/domain/annotation';
 
 export const POINTS_PER_INCH = 72;
@@ -43,7 +42,7 @@ function normalizeRectangle({ x, y, width, height }: UserRectangle): UserRectang
 }
 
 /** Returns the area that readers display: the CropBox within the MediaBox. */
-export function getVisibleBox(page: PDFPage): UserRectangle {
+function getVisibleBox(page: PDFPage): UserRectangle {
   const mediaBox = normalizeRectangle(page.getMediaBox());
   const cropBox = normalizeRectangle(page.getCropBox());
   const x = Math.max(mediaBox.x, cropBox.x);
@@ -51,12 +50,6 @@ export function getVisibleBox(page: PDFPage): UserRectangle {
   const width = Math.min(mediaBox.x + mediaBox.width, cropBox.x + cropBox.width) - x;
   const height = Math.min(mediaBox.y + mediaBox.height, cropBox.y + cropBox.height) - y;
   return width > 0 && height > 0 ? { x, y, width, height } : mediaBox;
-}
-
-export function getDisplayedSize(page: PDFPage): SizePt {
-  const { width, height } = getVisibleBox(page);
-  const isSideways = getPageRotation(page) % 180 !== 0;
-  return isSideways ? { widthPt: height, heightPt: width } : { widthPt: width, heightPt: height };
 }
 
 /** Maps fractions of the displayed page to user space, through CropBox and Rotate. */
