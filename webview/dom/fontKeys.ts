@@ -3,7 +3,8 @@ export function getFontKey({ family, style, weight, unicodeRange }: FontFace): s
   const numericWeight = weight.replace(/normal|auto/, '400').replace('bold', '700');
   // The subsets of one family differ in their first range or their length.
   const subset = `${unicodeRange.split(',', 1).join()}:${unicodeRange.length}`;
-  return [family.replace(/["'\\]/g, '').toLowerCase(), style, numericWeight, subset].join('|');
+  // WebKit writes the default range in upper case for a rule, and in lower case for a constructed face.
+  return [family.replace(/["'\\]/g, ''), style, numericWeight, subset].join('|').toLowerCase();
 }
 
 /** Returns the keys of the faces that some text of `document` needs. */

@@ -21,7 +21,7 @@ export const INTRINSIC_WIDTH_ATTRIBUTE = 'data-pagefold-intrinsic-width';
 /** The width in CSS pixels at which the page showed an image. Article mode has no page styles. */
 export const DISPLAYED_WIDTH_ATTRIBUTE = 'data-pagefold-displayed-width';
 
-/** The element is a link that replaces a frame or player whose content could not be read. */
+/** Marks a link that replaces an unreadable frame or player. The value is that element's `position`. */
 export const EMBED_LINK_ATTRIBUTE = 'data-pagefold-embed-link';
 
 /** Identifies an adopted stylesheet. Only the first `style` element with each value has its text. */

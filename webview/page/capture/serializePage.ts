@@ -9,6 +9,7 @@ import type { CaptureContext, CaptureTransform } from './transforms/CaptureConte
 import {
   applyStyleOverrides,
   captureElementState,
+  captureScriptedScroller,
   captureShadowRoot,
 } from './transforms/captureElementState';
 import { captureEmbed } from './transforms/captureEmbed';
@@ -38,6 +39,7 @@ function emptyElement(_element: Element, markup: ElementMarkup): void {
 
 const TRANSFORMS: CaptureTransform[] = [
   captureElementState,
+  captureScriptedScroller,
   captureShadowRoot,
   captureStylesheet,
   captureDocumentStyles,

@@ -34,9 +34,9 @@ export function applyLayout(
     printSize = getPrintSize(layout, widthPx);
     frame.setSize(printSize);
   });
+  reflowTiles(root);
   expandScrollContainers(root, printSize);
   clipPageOverflow(root, printSize.widthPx);
-  reflowTiles(root);
   keepTextSelectable(root);
   allowPageBreaks(root, printSize);
   if (!layout.backgrounds) removeBackgrounds(root);

@@ -5,6 +5,9 @@ export const TOLERANCE_PX = 1.5;
 
 const REPLACED_TAG_PATTERN = /^(img|svg|math|input|select|textarea|progress|meter)$/;
 
+/** WebKit, and Chromium before version 128, divide the rectangle of an element by its zoom. */
+const HAS_LEGACY_ZOOM = !('currentCSSZoom' in Element.prototype);
+
 /** A rendered element of the measuring frame, in the flat tree. */
 export interface Box {
   element: Element & ElementCSSInlineStyle;
@@ -12,6 +15,8 @@ export interface Box {
   style: CSSStyleDeclaration;
   parent: Box | null;
   children: Box[];
+  /** The factor from the element's client rectangle to page coordinates. */
+  rectScale: number;
   /** Whether the box or a descendant has an `overflow` other than `visible`. */
   containsClippingBox: boolean;
   /** The element's own text nodes, joined. */
@@ -31,6 +36,7 @@ function createBox(element: Box['element'], style: CSSStyleDeclaration, parent: 
     style,
     parent,
     children: [],
+    rectScale: HAS_LEGACY_ZOOM ? (parent?.rectScale ?? 1) * (Number(style.zoom) || 1) : 1,
     containsClippingBox: style.overflow !== 'visible' && !isReplaced({ element }),
     ownText: '',
     textLength: 0,
@@ -72,8 +78,22 @@ export function listAncestry(box: Box): Box[] {
   return boxes;
 }
 
-export function getRect({ element }: Box): DOMRect {
-  return element.getBoundingClientRect();
+function scaleRect(rect: DOMRect, scale: number): DOMRect {
+  if (scale === 1) return rect;
+  return new DOMRect(rect.x * scale, rect.y * scale, rect.width * scale, rect.height * scale);
+}
+
+export function getRect({ element, rectScale }: Box): DOMRect {
+  return scaleRect(element.getBoundingClientRect(), rectScale);
+}
+
+/** Returns the rectangle around the text and the children of `box`. */
+export function getContentRect(box: Box): DOMRect {
+  const range = box.element.ownerDocument.createRange();
+  range.selectNodeContents(box.element);
+  const rect = range.getBoundingClientRect();
+  // A range does not enter a shadow root or a slot.
+  return rect.height > 0 ? scaleRect(rect, box.rectScale) : getRect(box);
 }
 
 export function isRootOrBody({ element }: Box): boolean {

@@ -54,7 +54,7 @@ function getExpandedStyle({ style, parent }: Box): Declarations {
     ...(style.containerType === 'size' && { 'container-type': 'inline-size' }),
     ...(isColumnItem && { 'flex-basis': 'auto', 'flex-shrink': '0' }),
     ...(style.display.includes('grid') && {
-      'grid-template-rows': style.gridTemplateRows.replace(/[\d.]+px/g, 'auto'),
+      'grid-template-rows': style.gridTemplateRows.replace(/[\d.]+px/g, 'minmax($&, auto)'),
     }),
   };
 }

@@ -1,4 +1,6 @@
 import {
+  getContentRect,
+  getRect,
   holdsMostText,
   isReplaced,
   isRootOrBody,
@@ -32,6 +34,15 @@ function isTableOrCode(box: Box): boolean {
   // A table that holds headings or other tables lays out a page.
   if (table) return !table.querySelector('table, h1, h2');
   return style.whiteSpace === 'pre' || (onlyChild !== undefined && isTableOrCode(onlyChild));
+}
+
+/** Whether the box was pulled past the edge on purpose, and only its background is outside. */
+function isBleed({ box, widthPx, excessPx }: Overflow): boolean {
+  if (box.style.position !== 'absolute' && parseFloat(box.style.marginRight) >= 0) return false;
+  const edge = getRect(box).left + widthPx - excessPx + TOLERANCE_PX;
+  const isInside = (part: Box): boolean =>
+    !isReplaced(part) && (part.ownText === '' || getContentRect(part).right <= edge);
+  return box.style.direction === 'ltr' && !holdsMostText(box) && listBoxes(box).every(isInside);
 }
 
 /** What a page clips on purpose, such as the other slides of a carousel, stays clipped. */
@@ -73,7 +84,10 @@ export function fitToWidth(
   widenPage: (widthPx: number) => void,
 ): void {
   let pageWidthPx = initialWidthPx;
-  const findContentOverflows = (): Overflow[] => findOverflows(root, pageWidthPx).filter(isContent);
+  const findContentOverflows = (): Overflow[] =>
+    findOverflows(root, pageWidthPx).filter(
+      (overflow) => isContent(overflow) && !isBleed(overflow),
+    );
   let overflows = findContentOverflows();
   if (overflows.length === 0) return;
 

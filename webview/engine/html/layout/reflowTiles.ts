@@ -55,6 +55,7 @@ function convertToGrid(container: Box): void {
       'grid-area': `${getLineNumber(rect.top)} / 1 / ${getLineNumber(rect.bottom)}`,
       'box-sizing': 'border-box',
       width: `${rect.width}px`,
+      height: `${rect.height}px`,
       margin: `0 auto 0 ${rect.left - origin.left}px`,
       'break-inside': 'avoid',
     });

@@ -3,6 +3,7 @@ import type { SizePx } from '@/domain/pageGeometry';
 import { listTallBoxes } from './allowPageBreaks';
 import { hasBackground } from './backgrounds';
 import {
+  getContentRect,
   getRect,
   isReplaced,
   isRootOrBody,
@@ -73,19 +74,13 @@ function removeEmptyBreaks(root: Box): void {
   emptyBreaks.forEach(([box, property]) => setStyle(box, { [property]: 'auto' }));
 }
 
-function measureTextBottom({ element }: Box): number {
-  const range = element.ownerDocument.createRange();
-  range.selectNodeContents(element);
-  return range.getBoundingClientRect().bottom || element.getBoundingClientRect().bottom;
-}
-
 /** Returns the lowest edge of what `box` prints. Below `maxHeightPx`, a box counts as filled. */
 function measureContentBottom(box: Box, maxHeightPx: number): number {
   const { bottom, height } = getRect(box);
   if (!hasContent(box)) return -Infinity;
   const isFilled = height > 0 && Math.max(height, box.element.scrollHeight) <= maxHeightPx;
   if (isFilled) return bottom;
-  if (box.ownText !== '') return measureTextBottom(box);
+  if (box.ownText !== '') return getContentRect(box).bottom;
   if (hasOwnContent(box)) return bottom;
   return box.children.reduce(
     (maxBottom, child) => Math.max(maxBottom, measureContentBottom(child, maxHeightPx)),

@@ -1,6 +1,7 @@
 import { HIDDEN_ATTRIBUTE, TARGET_ATTRIBUTE, UNDEFINED_ATTRIBUTE } from '../../../dom/markers';
 import { appendStyle, type ElementMarkup } from '../../../dom/serializeHtml';
 import { getShadowRoot } from '../monitor/hiddenState';
+import { hasScrollListener } from '../monitor/viewportListeners';
 import type { CaptureContext } from './CaptureContext';
 import { serializeAdoptedSheets } from './captureStylesheets';
 
@@ -14,6 +15,12 @@ export function captureElementState(element: Element, markup: ElementMarkup): vo
   if (getComputedStyle(element).display === 'none') attributes.set(HIDDEN_ATTRIBUTE, '');
   // The page's parser left this template inert, and so must the next one.
   if (tagName === 'template') attributes.delete('shadowrootmode');
+}
+
+/** Custom scrollbar libraries scroll an `overflow: hidden` box, which would look clipped on purpose. */
+export function captureScriptedScroller(element: Element, markup: ElementMarkup): void {
+  if (!hasScrollListener(element) || getComputedStyle(element).overflowY !== 'hidden') return;
+  if (element.scrollHeight > element.clientHeight) appendStyle(markup, 'overflow-y:auto!important');
 }
 
 export function captureShadowRoot(

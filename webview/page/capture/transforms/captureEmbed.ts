@@ -19,7 +19,7 @@ const MIN_EMBED_SIZE_PX = 40;
 const LINK_STYLE =
   'display:block;box-sizing:border-box;max-width:100%;padding:12px 16px;border:1px solid #c4c4c4;' +
   'border-radius:6px;background:#f6f6f6;color:#0b57d0;font:14px/1.4 sans-serif;overflow-wrap:anywhere;' +
-  'height:auto!important;min-height:0!important;aspect-ratio:auto!important';
+  'position:static!important;height:auto!important;min-height:0!important;aspect-ratio:auto!important';
 
 /** A width that fills the parent follows the paper; any other stays as it was. */
 function formatWidth(element: Element): string {
@@ -46,7 +46,7 @@ function writeAsLink(element: Element, markup: ElementMarkup, sourceUrl: string)
   const defaultLabel = element.localName === 'video' ? 'Video' : 'Embedded content';
   const label = element.getAttribute('title') || element.getAttribute('aria-label') || defaultLabel;
   renameElement(markup, 'a');
-  markup.attributes.set(EMBED_LINK_ATTRIBUTE, '');
+  markup.attributes.set(EMBED_LINK_ATTRIBUTE, getComputedStyle(element).position);
   if (url) markup.attributes.set('href', url);
   markup.innerHtml = escapeHtml(url ? `${label} (${new URL(url).hostname})` : label);
   appendStyle(markup, LINK_STYLE);
@@ -59,7 +59,12 @@ function writeAsLink(element: Element, markup: ElementMarkup, sourceUrl: string)
 function writeAsShadowRoot(element: Element, markup: ElementMarkup, frameHtml: string): void {
   renameElement(markup);
   markup.shadowHtml = frameHtml;
-  appendStyle(markup, `${formatWidth(element)};height:auto!important;max-height:none!important`);
+  // The engine expands it like any other scroll container.
+  const { height } = element.getBoundingClientRect();
+  appendStyle(
+    markup,
+    `${formatWidth(element)};height:${height}px;overflow:auto!important;contain:layout`,
+  );
 }
 
 function getVideoImageUrl(video: HTMLVideoElement): string | null {

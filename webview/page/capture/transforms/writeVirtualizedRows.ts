@@ -1,6 +1,7 @@
 import { listFlatAncestors } from '../../../dom/elements';
 import { appendStyle, formatMarkup, type ElementMarkup } from '../../../dom/serializeHtml';
-import type { RecordedRow, VirtualizedLists } from '../loading/RowRecorder';
+import type { RecordedRow } from '../loading/RowCollection';
+import type { VirtualizedLists } from '../loading/RowRecorder';
 import type { CaptureContext } from './CaptureContext';
 
 const IN_FLOW_STYLE =
