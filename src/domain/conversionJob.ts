@@ -3,7 +3,7 @@ import type { LayoutSettings } from './layout';
 
 export type ConversionMode = 'original' | 'article' | 'select';
 export type ConversionSourceType = 'url' | 'file' | 'code';
-export type JobState = 'pending' | 'loading' | 'rendering' | 'done' | 'failed';
+type JobState = 'pending' | 'loading' | 'rendering' | 'done' | 'failed';
 
 export interface SelectionRule {
   selector: string;

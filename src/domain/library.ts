@@ -1,4 +1,4 @@
-export type DocumentSourceType = 'url' | 'file' | 'code' | 'tool' | 'import';
+type DocumentSourceType = 'url' | 'file' | 'code' | 'tool' | 'import';
 
 export interface LibraryDocument {
   id: string;

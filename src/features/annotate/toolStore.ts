@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { INK_COLORS, STROKE_WIDTHS } from '@/domain/annotation';
 
-export type AnnotationTool = 'pen' | 'highlighter' | 'note' | 'eraser';
+type AnnotationTool = 'pen' | 'highlighter' | 'note' | 'eraser';
 
 export interface ToolSettings {
   tool: AnnotationTool;

@@ -3,7 +3,7 @@ import { rgb, StandardFonts, type PDFDocument, type PDFFont, type PDFPage } from
 import { getMaxCanvasScale } from '../pdf/canvas';
 
 /** Draws one line on a page: `x` is its left end and `y` its vertical centre. */
-export type Stamp = (page: PDFPage, position: { x: number; y: number; opacity?: number }) => void;
+type Stamp = (page: PDFPage, position: { x: number; y: number; opacity?: number }) => void;
 
 export interface StampFont {
   measureWidth: (text: string, sizePt: number) => number;
