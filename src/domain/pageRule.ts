@@ -9,7 +9,7 @@ import { LAYOUT_LIMITS, MARGIN_SIDES, validateLayout } from './layoutValidation'
 import { CSS_PIXELS_PER_MM, getPaperSize, POINTS_PER_MM } from './pageGeometry';
 
 /** A declaration of an `@page` rule, in lower case. */
-export interface PageDeclaration {
+interface PageDeclaration {
   property: string;
   value: string;
 }

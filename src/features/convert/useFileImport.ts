@@ -13,7 +13,7 @@ import { importFile, type ImportRequest, type ImportResult } from '@/services/im
 /** Most imports end sooner, and then no progress screen flashes. */
 const PROGRESS_DELAY_MS = 300;
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' }
   | { status: 'importing'; fileName: string }
   | { status: 'choosingEntry'; fileName: string; pages: ArchivePage[] }
