@@ -1,8 +1,17 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import { database } from './database';
 
 const mockConnection = { execAsync: jest.fn(), runAsync: jest.fn(), getAllAsync: jest.fn() };
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: () => Promise.resolve(mockConnection) }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.fn(() => Promise.resolve(mockConnection)),
+}));
+
+it('does not share the native connection of an earlier activity', async () => {
+  await database.openConnection();
+  expect(openDatabaseAsync).toHaveBeenCalledWith('pagefold.db', { useNewConnection: true });
+});
 
 it('runs a script with execAsync, which alone accepts several statements', async () => {
   await (await database.openConnection()).executeScript('BEGIN; COMMIT');

@@ -6,7 +6,9 @@ const DATABASE_NAME = 'pagefold.db';
 
 export const database: DatabaseDriver = {
   async openConnection() {
-    const connection = await openDatabaseAsync(DATABASE_NAME);
+    // A recreated Android activity opens the database again. By default both handles share one native
+    // connection, which is destroyed when the first handle is garbage-collected.
+    const connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     return {
       executeScript: (sql) => connection.execAsync(sql),
       async runStatement(sql, parameters = []) {
