@@ -7,6 +7,7 @@ import { PROJECT_DIRECTORY, runExpoCommand } from '../../dev/expoCli';
 
 const PREBUILD_TIMEOUT_MS = 5 * 60_000;
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/app/pagefold/MainActivity.kt';
 const INFO_PLIST_PATH = 'ios/Pagefold/Info.plist';
 
 const workingDirectory = mkdtempSync(path.join(tmpdir(), 'pagefold-prebuild-'));
@@ -69,8 +70,15 @@ describe('Android', () => {
   });
 
   it('deletes site data at launch', () => {
-    const source = readGeneratedFile('android/app/src/main/java/app/pagefold/MainActivity.kt');
-    expect(source).toContain('WebStorage.getInstance().deleteAllData()');
+    expect(readGeneratedFile(MAIN_ACTIVITY_PATH)).toContain(
+      'WebStorage.getInstance().deleteAllData()',
+    );
+  });
+
+  it('resets a redelivered intent before the libraries read it in super.onCreate', () => {
+    expect(readGeneratedFile(MAIN_ACTIVITY_PATH)).toMatch(
+      /fun onCreate.*FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*setIntent\(.*super\.onCreate/s,
+    );
   });
 
   it('keeps only three of the permissions that the app and its libraries declare', () => {
