@@ -7,14 +7,20 @@ import { useAdapters, useServices } from './RuntimeProvider';
 
 /** Mounts the engine's web view. It must stay outside the navigator, which detaches covered views. */
 export function EngineHost({ engineUri }: { engineUri: string }): ReactNode {
-  const { WebView } = useAdapters();
+  const { WebView, resolveEngineUri } = useAdapters();
   const { engine } = useServices();
   const webViewRef = useRef<WebViewHandle>(null);
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(
-    () => engine.subscribeToRestarts(() => setRestartCount((count) => count + 1)),
-    [engine],
+    () =>
+      engine.subscribeToRestarts(() => {
+        // Android can purge the cache that holds the file at engineUri; resolving copies it again.
+        void resolveEngineUri()
+          .catch((error: unknown) => console.warn('The engine file could not be restored', error))
+          .then(() => setRestartCount((count) => count + 1));
+      }),
+    [engine, resolveEngineUri],
   );
 
   return (
