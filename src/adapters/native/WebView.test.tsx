@@ -64,7 +64,25 @@ it('does not delete the cookies of an open Preview when an article mounts on And
   expect(screen.root).toHaveProp('incognito', Platform.OS === 'ios');
 });
 
-it('treats a request without isTopFrame as one of the top frame', () => {
+it('leaves the status bar style to the theme', () => {
+  renderWebView({ contentType: 'engine' });
+  expect(screen.root).toHaveProp('autoManageStatusBarEnabled', false);
+});
+
+it('sets the normal deceleration rate as a number', () => {
+  renderWebView();
+  expect(screen.root).toHaveProp('decelerationRate', 0.998);
+});
+
+it.each(['data:text/html,frame', 'blob:https://a.example/id'])(
+  'treats a request for %s without isTopFrame as one of a subframe',
+  (url) => {
+    renderWebView({ onShouldStartLoad: ({ isTopFrame }) => !isTopFrame });
+    expect(fireEvent(screen.root, 'shouldStartLoadWithRequest', { url })).toBe(true);
+  },
+);
+
+it('treats an HTTPS request without isTopFrame as one of the top frame', () => {
   renderWebView({ onShouldStartLoad: ({ isTopFrame }) => !isTopFrame });
   expect(fireEvent(screen.root, 'shouldStartLoadWithRequest', { url: PAGE_URL })).toBe(false);
 });

@@ -8,6 +8,12 @@ import {
 import type { WebViewContentType, WebViewProps } from '../views';
 import { toLoadError } from './webViewErrors';
 
+/** The value of `'normal'`. Android's view manager casts this prop to a number, so a string crashes. */
+const NORMAL_DECELERATION_RATE = 0.998;
+
+/** Android passes no isTopFrame, and asks about a subframe only if its scheme is not HTTP(S). */
+const SUBFRAME_URL_PATTERN = /^(data|blob):/i;
+
 const COMMON_PROPS = {
   // The library passes a URL outside this list to the system browser without asking the app.
   originWhitelist: ['*'],
@@ -24,6 +30,10 @@ const COMMON_PROPS = {
   allowsLinkPreview: false,
   mediaCapturePermissionGrantType: 'deny',
   allowsInlineMediaPlayback: true,
+  // iOS would restore the status bar style of the view's creation whenever a window shows or hides.
+  autoManageStatusBarEnabled: false,
+  // iOS would apply a rate of 0 at the start of each drag.
+  decelerationRate: NORMAL_DECELERATION_RATE,
 } satisfies NativeWebViewProps;
 
 /** No view gets allowFileAccessFromFileURLs, with which its scripts could read the library. */
@@ -52,10 +62,9 @@ export function WebView({ ref, ...props }: WebViewProps): ReactNode {
     [],
   );
 
-  // Android passes no isTopFrame.
   function shouldStartLoad({
     url,
-    isTopFrame = true,
+    isTopFrame = !SUBFRAME_URL_PATTERN.test(url),
   }: {
     url: string;
     isTopFrame?: boolean;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { DeviceAdapters } from '@/adapters/DeviceAdapters';
 import type { WebViewProps } from '@/adapters/views';
@@ -104,14 +105,17 @@ it('reports an unknown host as offline when the phone has no connection', async 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
 });
 
-it('stops an HTTP page that loaded without the app’s permission', () => {
-  const { commitUrl, handle } = renderPreview();
+it.each(['http://news.example/', 'blob:https://news.example/id'])(
+  'stops %s if it loaded without the app’s permission',
+  (url) => {
+    const { commitUrl, handle } = renderPreview();
 
-  commitUrl('http://news.example/');
+    commitUrl(url);
 
-  expect(screen.getByText('Only secure HTTPS links are supported.')).toBeOnTheScreen();
-  expect(handle.stopLoading).toHaveBeenCalled();
-});
+    expect(screen.getByText('Only secure HTTPS links are supported.')).toBeOnTheScreen();
+    expect(handle.stopLoading).toHaveBeenCalled();
+  },
+);
 
 it('ignores a document that claims the address of another site', async () => {
   const { announceDocument } = renderPreview();
@@ -119,6 +123,17 @@ it('ignores a document that claims the address of another site', async () => {
   await announceDocument('https://bank.example/');
 
   expect(screen.getByRole('button', { name: 'Layout' })).toBeDisabled();
+});
+
+it('hides the footer while the keyboard is open', () => {
+  const keyboardHeight = 300;
+
+  jest.mocked(useKeyboardState).withImplementation(
+    () => keyboardHeight,
+    () => void renderPreview(),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Layout' })).not.toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -76,9 +76,11 @@ export function PagePreview({
 
   useBackHandler(isFocused && hasPreviousPage && !runningTask, () => loader.goBack());
 
-  // An edge-to-edge Android window does not resize for the keyboard; an iOS web view avoids it itself.
+  // Above the keyboard, the footer would cover a focused field at the bottom of the page.
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const isTyping = Platform.OS === 'android' && isFocused && keyboardHeight > 0;
+  const isTyping = isFocused && keyboardHeight > 0;
+  // An edge-to-edge Android window does not resize for the keyboard; an iOS web view avoids it itself.
+  const paddingBottom = isTyping && Platform.OS === 'android' ? keyboardHeight : 0;
   const showsControls = !error && !isTyping;
   const showsArticle = mode === 'article' && !article.error && !error;
   const isReady = mode === 'article' ? article.uri !== undefined : readyDocumentId !== undefined;
@@ -106,7 +108,7 @@ export function PagePreview({
       <View
         aria-hidden={runningTask !== null}
         collapsable={false}
-        style={[styles.fill, isTyping && { paddingBottom: keyboardHeight }]}
+        style={[styles.fill, { paddingBottom }]}
       >
         <Screen isFullWidth header={header} footer={footer}>
           <View style={styles.fill}>

@@ -48,7 +48,7 @@ export function usePageView(
 
     const currentUrl = loader.store.getState().document?.url;
     if (error) {
-      // Android reports a subframe with any scheme but HTTP as the top frame.
+      // Android reports a subframe with a custom scheme as the top frame.
       const isSourceRedirect = isRemote && currentUrl === undefined && /^http:/i.test(url);
       if (isSourceRedirect) loader.handleLoadError(error);
       else loader.handleRefusedNavigation(error);
@@ -67,8 +67,10 @@ export function usePageView(
   function handleNavigationState(state: WebViewNavigationState): void {
     const { url } = state;
     connection.setNavigationState(state);
-    // Android proceeds with a navigation if the app does not answer within 250 ms.
-    const error = /^https?:/i.test(url) && findNavigationError(source, { url, isTopFrame: true });
+    // Android proceeds with a navigation if the app does not answer within 250 ms, and its request
+    // for a data: or blob: URL does not identify the top frame.
+    const error =
+      /^(https?|data|blob):/i.test(url) && findNavigationError(source, { url, isTopFrame: true });
     if (error) loader.abortLoad(error);
     else loader.injectPageScript();
   }
