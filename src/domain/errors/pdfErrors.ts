@@ -4,6 +4,7 @@ export const PDF_ERROR_MESSAGES = {
   invalidPasswordLength: 'Use {minLength} to {maxLength} characters.',
   passwordMismatch: 'The passwords don’t match.',
   damagedPdf: 'This PDF is damaged and can’t be read.',
+  unsupportedEncryption: 'This PDF uses a kind of protection that Pagefold can’t edit.',
   notPdf: 'This file isn’t a PDF.',
   pdfTooLarge: 'This PDF is larger than 200 MB.',
   noPagesSelected: 'Choose at least one page.',

@@ -2,6 +2,7 @@ import { PDF } from '@libpdf/core';
 
 import { AppError } from '@/domain/errors';
 
+import { containsToken } from '../pdfFile';
 import type { PdfCipher } from './PdfCipher';
 
 /** Writes AES-256 (revision 6), and reads every revision of the standard security handler. */
@@ -27,6 +28,11 @@ export const aesCipher: PdfCipher = {
       .filter(([, isAllowed]) => !isAllowed)
       .map(([action]) => action);
     pdf.removeProtection({ ignorePermissions: true });
-    return { bytes: await pdf.save(), encryption: { password, restrictions } };
+    const decryptedBytes = await pdf.save();
+    // The library decrypts such a stream with the default method, which would corrupt it.
+    if (containsToken(decryptedBytes, '/Crypt')) {
+      throw new AppError('unsupportedEncryption', 'a stream names its own crypt filter');
+    }
+    return { bytes: decryptedBytes, encryption: { password, restrictions } };
   },
 };
