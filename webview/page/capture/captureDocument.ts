@@ -15,6 +15,7 @@ import { scrollThroughPage, type ScrollResult } from './loading/scrollThroughPag
 import { waitForFrame, waitForIdle } from './loading/waitForIdle';
 import { waitForPageLoad } from './loading/waitForPageLoad';
 import { widenViewport } from './loading/widenViewport';
+import { getLastChangeTime } from './monitor/contentChanges';
 import { isMonitoringComplete } from './monitor/installMonitors';
 import { isResizeObserved } from './monitor/viewportListeners';
 import { createPageSerializer } from './serializePage';
@@ -42,15 +43,19 @@ function dependsOnViewport(elements: Element[]): boolean {
   return elements.some((element) => isResponsiveImage(element) || getFrameDocument(element));
 }
 
-async function loadDeferredContent({ signal, onProgress }: CaptureTask): Promise<ScrollResult> {
+async function loadDeferredContent(
+  elements: Element[],
+  { signal, onProgress }: CaptureTask,
+): Promise<ScrollResult> {
+  const startTime = performance.now();
   onProgress(SCROLL_START_FRACTION);
-  const scrollResult = await scrollThroughPage(listElements(), {
+  const scrollResult = await scrollThroughPage(elements, {
     serializeRow: (row) => createMarkup(row, createPageSerializer()),
     signal,
     onProgress: (fraction) =>
       onProgress(SCROLL_START_FRACTION + fraction * (SCROLL_END_FRACTION - SCROLL_START_FRACTION)),
   });
-  await loadLazyElements(listElements(), signal);
+  await loadLazyElements(getLastChangeTime() < startTime ? elements : listElements(), signal);
   return scrollResult;
 }
 
@@ -101,7 +106,11 @@ export async function captureDocument(
       await waitForFrame();
       await waitForIdle({ minStartTime, signal });
     }
-    return serializeCapture(selectionRules, await loadDeferredContent(task));
+    const scrollResult = await loadDeferredContent(
+      restoreViewport ? listElements() : elements,
+      task,
+    );
+    return serializeCapture(selectionRules, scrollResult);
   } finally {
     restoreSelectionPreview();
     await restoreViewport?.();

@@ -16,10 +16,11 @@ export function getFrameDocument(element: Element): Document | null {
 
 /** Lists the descendants of `root`, including those in shadow roots and same-origin frames. */
 export function listElements(root: ParentNode = document, elements: Element[] = []): Element[] {
-  root.querySelectorAll('*').forEach((element) => {
+  for (let element = root.firstElementChild; element; element = element.nextElementSibling) {
     elements.push(element);
     const innerRoot = getShadowRoot(element) ?? getFrameDocument(element);
     if (innerRoot) listElements(innerRoot, elements);
-  });
+    listElements(element, elements);
+  }
   return elements;
 }

@@ -16,6 +16,7 @@ import { captureEmbed } from './transforms/captureEmbed';
 import { captureFormControl } from './transforms/captureFormControl';
 import { captureCanvas, captureImage } from './transforms/captureImage';
 import { captureDocumentStyles, captureStylesheet } from './transforms/captureStylesheets';
+import { finishSvgAnimations } from './transforms/finishSvgAnimations';
 import { preserveNesting } from './transforms/preserveNesting';
 import { resolveReferences } from './transforms/resolveReferences';
 import { writeVirtualizedRows } from './transforms/writeVirtualizedRows';
@@ -46,6 +47,7 @@ const TRANSFORMS: CaptureTransform[] = [
   captureFormControl,
   captureImage,
   captureCanvas,
+  finishSvgAnimations,
   captureEmbed,
   writeVirtualizedRows,
   preserveNesting,

@@ -38,7 +38,7 @@
     break-inside: avoid;
   }
 
-  /* Set when backgrounds are off; a style attribute cannot reach a pseudo-element. */
+  /* A style attribute cannot reach a pseudo-element. */
   [data-pagefold-cleared]::before,
   [data-pagefold-cleared]::after {
     background: none !important;

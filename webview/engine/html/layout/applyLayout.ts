@@ -12,6 +12,7 @@ import { clipPageOverflow, fitToWidth } from './fitToWidth';
 import { keepTextSelectable } from './keepTextSelectable';
 import type { MeasuringFrame } from './MeasuringFrame';
 import { reflowTiles } from './reflowTiles';
+import { releaseMainContent } from './releaseMainContent';
 import { removeBlankPages } from './removeBlankPages';
 import { resolveFixedBoxes } from './resolveFixedBoxes';
 import { resolveStickyBoxes } from './resolveStickyBoxes';
@@ -27,6 +28,7 @@ export function applyLayout(
 
   preserveDarkCanvas(root, colorScheme);
   closeDropDowns(root);
+  releaseMainContent(root);
   resolveFixedBoxes(root, printSize, layout.fixedElements);
   resolveStickyBoxes(root, layout.fixedElements);
   expandTextFields(root);

@@ -45,6 +45,10 @@ export function hasBackground(style: CSSStyleDeclaration): boolean {
   return style.backgroundImage !== 'none' || !isTransparent(style.backgroundColor);
 }
 
+export function clearPseudoBackgrounds({ element }: Box): void {
+  element.setAttribute(CLEARED_ATTRIBUTE, '');
+}
+
 function isIcon(box: Box): boolean {
   const { width, height } = getRect(box);
   return (
@@ -108,9 +112,7 @@ export function removeBackgrounds(root: Box): void {
   const boxes = listBoxes(root);
   const imageRects = boxes.filter(({ element }) => element.localName === 'img').map(getRect);
   boxes.filter(({ element }) => element.localName === 'svg').forEach(darkenSvgText);
-  boxes
-    .filter(hasPseudoBackground)
-    .forEach(({ element }) => element.setAttribute(CLEARED_ATTRIBUTE, ''));
+  boxes.filter(hasPseudoBackground).forEach(clearPseudoBackgrounds);
   setStyle(root, { 'color-scheme': 'light' });
   updateStyles(boxes, (box) => getPlainStyle(box, imageRects));
 }

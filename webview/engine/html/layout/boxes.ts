@@ -1,4 +1,10 @@
-import { hasInlineStyle, isElement, isText, listFlatChildNodes } from '../../../dom/elements';
+import {
+  hasInlineStyle,
+  hasTagName,
+  isElement,
+  isText,
+  listFlatChildNodes,
+} from '../../../dom/elements';
 
 /** Layout rounds to fractions of a pixel, and `scrollWidth` and `clientWidth` to whole pixels. */
 export const TOLERANCE_PX = 1.5;
@@ -17,8 +23,10 @@ export interface Box {
   children: Box[];
   /** The factor from the element's client rectangle to page coordinates. */
   rectScale: number;
-  /** Whether the box or a descendant has an `overflow` other than `visible`. */
-  containsClippingBox: boolean;
+  /** The computed `position` before any transform ran. */
+  initialPosition: string;
+  /** Whether the box or a descendant clips or is out of flow, which hides it from `scrollWidth`. */
+  mayHideOverflow: boolean;
   /** The element's own text nodes, joined. */
   ownText: string;
   /** The length of all the text inside, and of the part of it that is not in a link. */
@@ -31,13 +39,16 @@ export function isReplaced({ element }: Pick<Box, 'element'>): boolean {
 }
 
 function createBox(element: Box['element'], style: CSSStyleDeclaration, parent: Box | null): Box {
+  const { position } = style;
   const box: Box = {
     element,
     style,
     parent,
     children: [],
     rectScale: HAS_LEGACY_ZOOM ? (parent?.rectScale ?? 1) * (Number(style.zoom) || 1) : 1,
-    containsClippingBox: style.overflow !== 'visible' && !isReplaced({ element }),
+    initialPosition: position,
+    mayHideOverflow:
+      /absolute|fixed/.test(position) || (style.overflow !== 'visible' && !isReplaced({ element })),
     ownText: '',
     textLength: 0,
     proseLength: 0,
@@ -49,7 +60,7 @@ function createBox(element: Box['element'], style: CSSStyleDeclaration, parent: 
     if (childStyle.display === 'none') continue;
     const child = createBox(node, childStyle, box);
     box.children.push(child);
-    box.containsClippingBox ||= child.containsClippingBox;
+    box.mayHideOverflow ||= child.mayHideOverflow;
     box.textLength += child.textLength;
     box.proseLength += child.proseLength;
   }
@@ -117,11 +128,21 @@ export function holdsMostText(box: Box): boolean {
   return getTextShare(box) > 0.5;
 }
 
+/** Lists the descendants of `box` that hold most of the page's text, outermost first. */
+export function listMainBoxes(box: Box): Box[] {
+  const mainChild = box.children.find(holdsMostText);
+  return mainChild ? [mainChild, ...listMainBoxes(mainChild)] : [];
+}
+
 export type Declarations = Record<string, string>;
 
 export function setStyle({ element }: Pick<Box, 'element'>, declarations: Declarations): void {
+  // In a form, a control named "style" hides the property.
+  const style: CSSStyleDeclaration = hasTagName(element, 'form')
+    ? Reflect.get(HTMLElement.prototype, 'style', element)
+    : element.style;
   for (const [property, value] of Object.entries(declarations)) {
-    element.style.setProperty(property, value, 'important');
+    style.setProperty(property, value, 'important');
   }
 }
 

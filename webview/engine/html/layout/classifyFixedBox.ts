@@ -10,10 +10,11 @@ import {
   type Box,
 } from './boxes';
 
-const DIALOG_SELECTOR = [
-  'dialog[open], [role=dialog], [role=alertdialog], [aria-modal=true]',
-  ...['cookie', 'consent'].map((word) => `[id*=${word} i], [class*=${word} i]`),
-].join();
+const CONSENT_SELECTOR = '[id*=cookie i], [class*=cookie i], [id*=consent i], [class*=consent i]';
+const DIALOG_SELECTOR = `dialog[open], [role=dialog], [role=alertdialog], [aria-modal=true], ${CONSENT_SELECTOR}`;
+
+/** A header keeps a placeholder too, but is not this large. */
+const PINNED_SECTION_AREA_SHARE = 0.25;
 
 /** A box with this share of the text is the page, whatever its size and role. */
 const SOLE_CONTENT_TEXT_SHARE = 0.95;
@@ -71,6 +72,14 @@ function isBefore(first: Box, second: Box): boolean {
   );
 }
 
+/** A scroll animation pins a section inside an otherwise empty parent that keeps its place. */
+function hasPlaceholder(box: Box): boolean {
+  const { parent } = box;
+  if (!parent || isRootOrBody(parent) || parent.children.length > 1 || box.textLength === 0)
+    return false;
+  return isInFlowOfPage(parent) && getRect(parent).height >= getRect(box).height;
+}
+
 export function classifyFixedBox(box: Box, root: Box, pageSize: SizePx): FixedBoxRole {
   if (isRootOrBody(box)) return 'content';
   // A fixed wrapper can be empty or hidden while its descendants are visible.
@@ -81,11 +90,13 @@ export function classifyFixedBox(box: Box, root: Box, pageSize: SizePx): FixedBo
 
   const areaShare = getAreaShare(getRect(box), pageSize);
   const textShare = getTextShare(box);
-  if (textShare >= SOLE_CONTENT_TEXT_SHARE || root.textLength === 0) return 'content';
-  const isDialog = parts.some(
-    (part) => part.textLength > box.textLength / 2 && part.element.matches(DIALOG_SELECTOR),
-  );
-  if (isDialog) return 'dialog';
+  const consistsOf = (selector: string): boolean =>
+    parts.some((part) => part.textLength > box.textLength / 2 && part.element.matches(selector));
+  if (root.textLength === 0) return 'content';
+  const isBanner = areaShare < PANE_AREA_SHARE && consistsOf(CONSENT_SELECTOR);
+  if (textShare >= SOLE_CONTENT_TEXT_SHARE && !isBanner) return 'content';
+  if (consistsOf(DIALOG_SELECTOR)) return 'dialog';
+  if (areaShare >= PINNED_SECTION_AREA_SHARE && hasPlaceholder(box)) return 'content';
   if (areaShare >= PANE_AREA_SHARE && textShare >= PANE_TEXT_SHARE) return 'content';
   if (areaShare < BACKDROP_AREA_SHARE) return 'bar';
   if (isBehindText(box, root)) return 'background';

@@ -8,6 +8,7 @@ import {
   isRootOrBody,
   listAncestry,
   listBoxes,
+  setStyle,
   TOLERANCE_PX,
   updateStyles,
   type Box,
@@ -72,7 +73,17 @@ function belongsInFlow(box: Box): boolean {
 
 function expandBoxes(boxes: Box[]): void {
   const absoluteBoxes = boxes.filter(({ style }) => style.position === 'absolute');
-  moveIntoFlow(absoluteBoxes.filter(belongsInFlow));
+  const panes = absoluteBoxes
+    .filter(belongsInFlow)
+    .map((box) => ({ box, bottomPx: parseFloat(box.style.bottom) }));
+  moveIntoFlow(panes.map(({ box }) => box));
+  // A footer that is anchored to the bottom follows the main pane, in the space that the pane left.
+  for (const { box, bottomPx } of panes.filter(
+    (pane) => holdsMostText(pane.box) && pane.bottomPx > 0,
+  )) {
+    setStyle(box, { 'border-bottom': `${bottomPx}px solid transparent` });
+    setStyle({ element: box.element.ownerDocument.documentElement }, { position: 'relative' });
+  }
   updateStyles(absoluteBoxes, ({ style }) => ({ top: style.top, bottom: 'auto' }));
   updateStyles(boxes, getExpandedStyle);
 

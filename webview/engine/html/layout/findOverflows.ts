@@ -54,7 +54,7 @@ function collectOverflows(box: Box, boundary: Boundary, overflows: Overflow[]): 
   const hasInnerOverflow = scrollWidth > clientWidth + TOLERANCE_PX && !isReplaced(box);
   const isInside = left > boundary.left - TOLERANCE_PX && right < boundary.right + TOLERANCE_PX;
   // An inline box and `display: contents` have no client width, and report no overflow.
-  const mayHideOverflow = box.containsClippingBox || (clientWidth === 0 && children.length > 0);
+  const mayHideOverflow = box.mayHideOverflow || (clientWidth === 0 && children.length > 0);
   if (isInside && !hasInnerOverflow && !mayHideOverflow) return;
   if (style.visibility !== 'visible' || style.opacity === '0' || style.position === 'fixed') return;
 

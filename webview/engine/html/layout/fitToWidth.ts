@@ -94,11 +94,15 @@ export function fitToWidth(
   // One long line can stretch a flexible layout, which then only looks like a fixed-width one.
   wrapLongText(overflows);
   overflows = findContentOverflows();
-  const excessPx = overflows
+  // A centred layout exceeds both edges, so its own width can be the larger requirement.
+  const layoutWidthPx = overflows
     .filter(isLayoutOverflow)
-    .reduce((maxPx, overflow) => Math.max(maxPx, overflow.excessPx), 0);
-  if (excessPx > 0 && pageWidthPx < MAX_LAYOUT_WIDTH_PX) {
-    pageWidthPx = Math.min(Math.ceil(pageWidthPx + excessPx), MAX_LAYOUT_WIDTH_PX);
+    .reduce(
+      (maxPx, { widthPx, excessPx }) => Math.max(maxPx, widthPx, initialWidthPx + excessPx),
+      0,
+    );
+  if (layoutWidthPx > 0 && pageWidthPx < MAX_LAYOUT_WIDTH_PX) {
+    pageWidthPx = Math.min(Math.ceil(layoutWidthPx), MAX_LAYOUT_WIDTH_PX);
     widenPage(pageWidthPx);
     overflows = findContentOverflows();
   }

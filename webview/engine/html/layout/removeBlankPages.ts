@@ -20,6 +20,9 @@ const FORCED_BREAK_PATTERN = /^(page|always|left|right|recto|verso)$/;
 /** A box of this share of the page's height was sized to fill the window. */
 const FULL_HEIGHT_SHARE = 0.75;
 
+/** Ordinary padding and margins at the end of a box. */
+const MAX_IGNORED_GAP_PX = 64;
+
 function hasDecoration({ style }: Box): boolean {
   return (
     hasBackground(style) ||
@@ -82,10 +85,13 @@ function measureContentBottom(box: Box, maxHeightPx: number): number {
   if (isFilled) return bottom;
   if (box.ownText !== '') return getContentRect(box).bottom;
   if (hasOwnContent(box)) return bottom;
-  return box.children.reduce(
-    (maxBottom, child) => Math.max(maxBottom, measureContentBottom(child, maxHeightPx)),
-    -Infinity,
-  );
+  let contentBottom = -Infinity;
+  for (const child of [...box.children].reverse()) {
+    contentBottom = Math.max(contentBottom, measureContentBottom(child, maxHeightPx));
+    // The last child nearly always shows that the box is filled.
+    if (bottom - contentBottom < MAX_IGNORED_GAP_PX) break;
+  }
+  return contentBottom;
 }
 
 /** Lists the last box with content, its ancestors, and the empty boxes that follow them. */

@@ -3,8 +3,8 @@ import type { SizePx } from '@/domain/pageGeometry';
 import {
   getRect,
   hideBox,
-  holdsMostText,
   listBoxes,
+  listMainBoxes,
   setStyle,
   updateStyles,
   type Box,
@@ -21,11 +21,6 @@ const SIDE_PANEL_HEIGHT_SHARE = 0.55;
 
 /** Spacing within this fraction of a side panel's width was reserved for it. */
 const RESERVED_SPACE_TOLERANCE = 0.3;
-
-function listMainBoxes(box: Box): Box[] {
-  const mainChild = box.children.find(holdsMostText);
-  return mainChild ? [mainChild, ...listMainBoxes(mainChild)] : [];
-}
 
 /** Gives the content the column that it left free for a side panel that is now hidden. */
 function reclaimPanelSpace(root: Box, panel: DOMRect, { widthPx, heightPx }: SizePx): void {
@@ -59,7 +54,7 @@ function getPrintedStyle(isDialog: boolean, rect: DOMRect, pageSize: SizePx): De
 /** The print step would repeat each fixed box on every page, over the content. */
 export function resolveFixedBoxes(root: Box, pageSize: SizePx, includesBars: boolean): void {
   const fixedBoxes = listBoxes(root)
-    .filter(({ style }) => style.position === 'fixed')
+    .filter(({ initialPosition }) => initialPosition === 'fixed')
     .map((box) => ({ box, rect: getRect(box), role: classifyFixedBox(box, root, pageSize) }));
 
   for (const { box, rect, role } of fixedBoxes) {

@@ -27,7 +27,7 @@ function isNavigationBar(box: Box): boolean {
 
 /** Returns sticky boxes to their place in the flow. Navigation bars count as fixed elements. */
 export function resolveStickyBoxes(root: Box, includesBars: boolean): void {
-  const stickyBoxes = listBoxes(root).filter(({ style }) => style.position === 'sticky');
+  const stickyBoxes = listBoxes(root).filter(({ initialPosition }) => initialPosition === 'sticky');
   const bars = includesBars ? [] : stickyBoxes.filter(isNavigationBar);
   const gridItems = new Set(bars.filter(({ parent }) => parent?.style.display.includes('grid')));
 

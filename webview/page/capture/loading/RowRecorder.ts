@@ -79,9 +79,12 @@ export class RowRecorder {
     const { scroller } = this;
     const originTop =
       (isRootScroller(scroller) ? 0 : scroller.getBoundingClientRect().top) - scroller.scrollTop;
-    return [...list.children].filter(isRow).map((element) => {
-      const { left, top, width, height } = element.getBoundingClientRect();
-      return { element, rect: new DOMRect(left, Math.round(top - originTop), width, height) };
-    });
+    return [...list.childNodes]
+      .filter(isElement)
+      .filter(isRow)
+      .map((element) => {
+        const { left, top, width, height } = element.getBoundingClientRect();
+        return { element, rect: new DOMRect(left, Math.round(top - originTop), width, height) };
+      });
   }
 }

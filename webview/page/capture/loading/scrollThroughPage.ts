@@ -1,6 +1,7 @@
 import { listFlatAncestors } from '../../../dom/elements';
 import type { ElementMarkup } from '../../../dom/serializeHtml';
 import { listElements } from '../listElements';
+import { getLastChangeTime } from '../monitor/contentChanges';
 import { finishAnimations } from './animations';
 import { findScrollers, isRootScroller } from './findScrollers';
 import { RevealRecorder } from './RevealRecorder';
@@ -53,11 +54,13 @@ async function scrollToEnd(
   { deadline, revealRecorder, signal, onProgress }: ScrollSession,
 ): Promise<number | null> {
   const { clientHeight } = scroller;
+  const startTime = performance.now();
   let growthCount = 0;
   // `top` advances even where scroll snapping or a scroll lock holds the position.
   for (let top = 0; top < scroller.scrollHeight - clientHeight - 1;) {
     if (growthCount >= MAX_FEED_GROWTH_COUNT || performance.now() > deadline) {
-      return Math.ceil(top / clientHeight) + 1;
+      // A very long page in which scrolling changed nothing is complete as it is.
+      return getLastChangeTime() < startTime ? null : Math.ceil(top / clientHeight) + 1;
     }
     const { scrollHeight } = scroller;
     top = Math.min(top + clientHeight * STEP_VIEWPORT_FRACTION, scrollHeight - clientHeight);

@@ -39,8 +39,9 @@ function hasModuleLoadingEnded(): boolean {
 /** Waits until the page has its styles and its scripts have rendered. A loaded page costs one frame. */
 export async function waitForPageLoad(signal: AbortSignal): Promise<void> {
   const hasScripts = document.scripts.length > 0;
+  const hasFrames = document.querySelector('iframe, frame, object') !== null;
   const isLoaded = (): boolean =>
-    document.readyState === 'complete' || (!hasScripts && hasStylesheets());
+    document.readyState === 'complete' || (!hasScripts && !hasFrames && hasStylesheets());
   await waitUntil(isLoaded, LOAD_EVENT_TIMEOUT_MS, signal);
   if (!hasScripts) return;
   if (document.querySelector('script[type=module]')) {
