@@ -9,6 +9,9 @@ export interface SortOrder {
 
 export const DEFAULT_SORT_ORDER: SortOrder = { field: 'date', direction: 'descending' };
 
+/** The number of rows that the Library reads at first, and adds when the list nears its end. */
+export const LIBRARY_PAGE_SIZE = 100;
+
 export interface DocumentFilter {
   documentId?: string;
   /** Each word must occur in the title, the source, the folder name or a label name. */

@@ -105,7 +105,28 @@ describe('search text', () => {
   });
 });
 
+it('returns the labels of a document by name', async () => {
+  const document = await addDocument(services);
+  const travelLabel = await addLabel('Travel', document);
+  const archiveLabel = await addLabel('archive "old"', document);
+
+  expect(await services.documents.searchDocuments()).toMatchObject([
+    { labels: [archiveLabel, travelLabel] },
+  ]);
+});
+
 describe('filters', () => {
+  it('totals only the matching documents', async () => {
+    await addDocument(services, { title: 'Invoice 1', content: 'x' });
+    await addDocument(services, { title: 'Invoice 2', content: 'xx' });
+    await addDocument(services, { title: 'Report' });
+
+    expect(await services.documents.getTotals({ text: 'invoice' })).toMatchObject({
+      documentCount: 2,
+      sizeBytes: 3,
+    });
+  });
+
   it('selects one folder, or the documents without a folder', async () => {
     const { id: folderId } = await services.folders.createFolder('Work');
     await addDocument(services, { title: 'Filed', folderId });

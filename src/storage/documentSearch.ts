@@ -1,5 +1,6 @@
+import { z } from 'zod';
+
 import type { SqlValue } from '@/adapters/deviceApis';
-import type { Label } from '@/domain/library';
 import {
   DEFAULT_SORT_ORDER,
   type DocumentFilter,
@@ -8,7 +9,7 @@ import {
 } from '@/domain/libraryQuery';
 import { createSearchKey } from '@/domain/textKeys';
 
-import { JSON_LIST, type Database } from './Database';
+import type { Database } from './Database';
 import { DOCUMENT_COLUMNS, toDocument, type DocumentRow } from './documentRows';
 
 export interface DocumentTotals {
@@ -16,6 +17,8 @@ export interface DocumentTotals {
   sizeBytes: number;
   thumbnailBytes: number;
 }
+
+type ListItemRow = DocumentRow & { folderName: string | null; labelsJson: string };
 
 interface Condition {
   sql: string;
@@ -28,6 +31,17 @@ const NO_LIMIT = -1;
 
 const SORT_COLUMNS = { date: 'createdAt', name: 'sortKey', size: 'sizeBytes' };
 const SORT_DIRECTIONS = { ascending: 'ASC', descending: 'DESC' };
+
+const LIST_ITEM_COLUMNS = `${DOCUMENT_COLUMNS},
+  (SELECT name FROM folders WHERE folders.id = folderId) AS folderName,
+  (
+    SELECT json_group_array(
+      json_object('id', labels.id, 'name', name, 'color', color) ORDER BY labels.sortKey
+    )
+    FROM documentLabels JOIN labels ON labels.id = labelId WHERE documentId = documents.id
+  ) AS labelsJson`;
+
+const labelsSchema = z.array(z.object({ id: z.string(), name: z.string(), color: z.string() }));
 
 // Unlike LIKE and MATCH, instr has no special characters and no minimum term length.
 const TERM_CONDITION = `(
@@ -55,20 +69,8 @@ function createCondition(filter: DocumentFilter): Condition {
   };
 }
 
-async function selectLabelsByDocumentId(
-  database: Database,
-  documentIds: string[],
-): Promise<Map<string, Label[]>> {
-  const rows = await database.selectRows<Label & { documentId: string }>(
-    `SELECT documentId, id, name, color FROM documentLabels JOIN labels ON labels.id = labelId
-     WHERE documentId IN ${JSON_LIST} ORDER BY sortKey`,
-    [JSON.stringify(documentIds)],
-  );
-  const labelsByDocumentId = new Map<string, Label[]>();
-  for (const { documentId, ...label } of rows) {
-    labelsByDocumentId.set(documentId, [...(labelsByDocumentId.get(documentId) ?? []), label]);
-  }
-  return labelsByDocumentId;
+function toListItem({ folderName, labelsJson, ...row }: ListItemRow): DocumentListItem {
+  return { ...toDocument(row), folderName, labels: labelsSchema.parse(JSON.parse(labelsJson)) };
 }
 
 export async function selectListItems(
@@ -77,19 +79,15 @@ export async function selectListItems(
 ): Promise<DocumentListItem[]> {
   const condition = createCondition(filter);
   const direction = SORT_DIRECTIONS[sortOrder.direction];
-  const rows = await database.selectRows<DocumentRow & { folderName: string | null }>(
-    `SELECT ${DOCUMENT_COLUMNS}, (SELECT name FROM folders WHERE id = folderId) AS folderName
-     FROM documents WHERE ${condition.sql}
-     ORDER BY ${SORT_COLUMNS[sortOrder.field]} ${direction}, rowid ${direction} LIMIT ?`,
+  const orderClause = `ORDER BY ${SORT_COLUMNS[sortOrder.field]} ${direction}, rowid ${direction}`;
+  // The inner query applies the limit, so folders and labels are read only for the returned rows.
+  const rows = await database.selectRows<ListItemRow>(
+    `SELECT ${LIST_ITEM_COLUMNS} FROM documents
+     WHERE rowid IN (SELECT rowid FROM documents WHERE ${condition.sql} ${orderClause} LIMIT ?)
+     ${orderClause}`,
     [...condition.parameters, limit],
   );
-  const documentIds = rows.map(({ id }) => id);
-  const labelsByDocumentId = await selectLabelsByDocumentId(database, documentIds);
-  return rows.map((row) => ({
-    ...toDocument(row),
-    folderName: row.folderName,
-    labels: labelsByDocumentId.get(row.id) ?? [],
-  }));
+  return rows.map(toListItem);
 }
 
 export async function selectTotals(

@@ -9,7 +9,7 @@ import type { DocumentListItem } from '@/domain/libraryQuery';
 import { contentColumnStyle, spacing } from '@/theme/metrics';
 
 import { FilterChips } from './FilterChips';
-import { useSearchResult } from './libraryQueries';
+import { useListedDocuments } from './libraryQueries';
 import { loadNextPage, useLibraryStore } from './libraryStore';
 import { ListHeading } from './ListHeading';
 import { ListPlaceholder } from './ListPlaceholder';
@@ -28,8 +28,8 @@ interface DocumentListProps {
 
 export function DocumentList({ selection, onOpenMenu }: DocumentListProps): ReactNode {
   const { contentPadding } = useTabBarInsets();
-  const search = useSearchResult();
-  const { documents, matchCount } = search.data ?? { documents: [], matchCount: 0 };
+  const search = useListedDocuments();
+  const documents = search.data ?? [];
   const listRef = useRef<FlashListRef<DocumentListItem>>(null);
   useScrollToTop(listRef);
 
@@ -52,13 +52,11 @@ export function DocumentList({ selection, onOpenMenu }: DocumentListProps): Reac
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={{ paddingBottom: contentPadding }}
       onEndReachedThreshold={3}
-      onEndReached={() => {
-        if (documents.length < matchCount) loadNextPage(documents.length);
-      }}
+      onEndReached={() => loadNextPage(documents.length)}
       ListHeaderComponent={
         <View style={styles.column}>
           <FilterChips />
-          <ListHeading matchCount={matchCount} listedDocuments={documents} selection={selection} />
+          <ListHeading listedDocuments={documents} selection={selection} />
         </View>
       }
       ListEmptyComponent={
@@ -68,7 +66,7 @@ export function DocumentList({ selection, onOpenMenu }: DocumentListProps): Reac
       }
       renderItem={({ item, index }) => (
         <View style={styles.column}>
-          <CardSegment isFirst={index === 0} isLast={index === matchCount - 1}>
+          <CardSegment isFirst={index === 0} isLast={index === documents.length - 1}>
             <SelectableDocumentRow
               document={item}
               selection={selection}

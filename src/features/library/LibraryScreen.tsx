@@ -13,7 +13,7 @@ import { contentColumnStyle, spacing } from '@/theme/metrics';
 import { DocumentList } from './DocumentList';
 import { DocumentRowMenu } from './DocumentRowMenu';
 import { LibraryHeader } from './LibraryHeader';
-import { useLibraryTotals } from './libraryQueries';
+import { useDocumentTotals } from './libraryQueries';
 import { clearFilter } from './libraryStore';
 import { SelectionBar } from './SelectionBar';
 import { useDocumentSelection } from './useDocumentSelection';
@@ -21,7 +21,7 @@ import { useDocumentSelection } from './useDocumentSelection';
 type LibraryScreenProps = BottomTabScreenProps<MainTabParamList, 'Library'>;
 
 export function LibraryScreen({ navigation }: LibraryScreenProps): ReactNode {
-  const totals = useLibraryTotals();
+  const totals = useDocumentTotals();
   const selection = useDocumentSelection();
   const [menu, setMenu] = useState<{ document: DocumentListItem; isOpen: boolean } | null>(null);
   const isEmpty = totals?.documentCount === 0;

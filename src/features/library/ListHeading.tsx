@@ -9,35 +9,36 @@ import type { LibraryDocument } from '@/domain/library';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { spacing } from '@/theme/metrics';
 
+import { useDocumentTotals } from './libraryQueries';
 import { isFilterActive, useLibraryStore } from './libraryStore';
 import { SortButton } from './SortButton';
 import type { DocumentSelection } from './useDocumentSelection';
 
-interface SelectAllButtonProps {
+interface ListHeadingProps {
   listedDocuments: LibraryDocument[];
   selection: DocumentSelection;
 }
 
-interface ListHeadingProps extends SelectAllButtonProps {
-  matchCount: number;
-}
-
-export function ListHeading({ matchCount, ...selectAllProps }: ListHeadingProps): ReactNode {
-  const isFiltered = useLibraryStore(({ filter }) => isFilterActive(filter));
-  const isSelecting = selectAllProps.selection.isActive;
-  const resultText = isFiltered ? formatCount(matchCount, 'document') : 'All documents';
+export function ListHeading(props: ListHeadingProps): ReactNode {
+  const filter = useLibraryStore((state) => state.filter);
+  const totals = useDocumentTotals(filter);
+  const isSelecting = props.selection.isActive;
+  const resultText =
+    totals && isFilterActive(filter)
+      ? formatCount(totals.documentCount, 'document')
+      : 'All documents';
 
   return (
     <View style={styles.heading}>
       <AppText variant="label" color="textSecondary" aria-live="polite" style={styles.text}>
         {isSelecting ? 'Numbers show the merge order' : resultText}
       </AppText>
-      {isSelecting ? <SelectAllButton {...selectAllProps} /> : <SortButton />}
+      {isSelecting ? <SelectAllButton {...props} /> : <SortButton />}
     </View>
   );
 }
 
-function SelectAllButton({ listedDocuments, selection }: SelectAllButtonProps): ReactNode {
+function SelectAllButton({ listedDocuments, selection }: ListHeadingProps): ReactNode {
   const { documents } = useServices();
   const { filter, sortOrder } = useLibraryStore();
   const selectAll = useAsyncAction(async () => {

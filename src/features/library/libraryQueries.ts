@@ -1,21 +1,25 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { DocumentFilter, DocumentListItem } from '@/domain/libraryQuery';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
-import { searchLibrary, type SearchResult } from '@/services/documents/searchLibrary';
 import type { DocumentTotals } from '@/storage/documentSearch';
 import type { LabelListItem } from '@/storage/LabelRepository';
 
 import { useLibraryStore } from './libraryStore';
 
-export function useSearchResult(): UseQueryResult<SearchResult> {
+export function useListedDocuments(): UseQueryResult<DocumentListItem[]> {
   const { filter, sortOrder, limit } = useLibraryStore();
-  return useStorageQuery(['librarySearch', filter, sortOrder, limit], (services) =>
-    searchLibrary(services, { ...filter, sortOrder, limit }),
+  const query = { ...filter, sortOrder, limit };
+  return useStorageQuery(['listedDocuments', query], ({ documents }) =>
+    documents.searchDocuments(query),
   );
 }
 
-export function useLibraryTotals(): DocumentTotals | undefined {
-  return useStorageQuery(['libraryTotals'], ({ documents }) => documents.getTotals()).data;
+export function useDocumentTotals(filter: DocumentFilter = {}): DocumentTotals | undefined {
+  const query = useStorageQuery(['documentTotals', filter], ({ documents }) =>
+    documents.getTotals(filter),
+  );
+  return query.data;
 }
 
 export function useLabels(): LabelListItem[] | undefined {

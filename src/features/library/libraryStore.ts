@@ -1,7 +1,11 @@
 import { create } from 'zustand';
 
-import { DEFAULT_SORT_ORDER, type DocumentFilter, type SortOrder } from '@/domain/libraryQuery';
-import { LIBRARY_PAGE_SIZE } from '@/services/documents/searchLibrary';
+import {
+  DEFAULT_SORT_ORDER,
+  LIBRARY_PAGE_SIZE,
+  type DocumentFilter,
+  type SortOrder,
+} from '@/domain/libraryQuery';
 
 interface LibraryState {
   filter: DocumentFilter;
@@ -31,8 +35,10 @@ export function setSortOrder(sortOrder: SortOrder): void {
   useLibraryStore.setState({ sortOrder, limit: LIBRARY_PAGE_SIZE });
 }
 
+/** Does nothing while a page is loading or after the last one, when fewer rows than `limit` exist. */
 export function loadNextPage(loadedRowCount: number): void {
-  useLibraryStore.setState({ limit: loadedRowCount + LIBRARY_PAGE_SIZE });
+  const { limit } = useLibraryStore.getState();
+  if (loadedRowCount === limit) useLibraryStore.setState({ limit: limit + LIBRARY_PAGE_SIZE });
 }
 
 export function isFilterActive({ text = '', folderId, labelIds = [] }: DocumentFilter): boolean {

@@ -14,6 +14,9 @@ const THUMBNAIL_WIDTH_PX = 144;
 // One render at a time bounds the engine's memory, and lets rows that scrolled away drop out.
 const enqueueRender = pLimit(1);
 
+/** Documents whose rendering stopped the engine. They are tried again only after the next launch. */
+const unrenderableDocumentIds = new Set<string>();
+
 function renderThumbnail(
   services: Services,
   document: LibraryDocument,
@@ -31,24 +34,13 @@ function renderThumbnail(
   });
 }
 
-async function createThumbnailFile(
-  services: Services,
-  document: LibraryDocument,
-  thumbnailUri: string,
-): Promise<void> {
-  try {
-    await renderThumbnail(services, document, thumbnailUri);
-  } catch (error) {
-    if (!hasErrorCode(error, 'engineCrashed') && !hasErrorCode(error, 'operationTimeout'))
-      throw error;
-    // An empty file records the failure, so the document does not stop the engine at every display.
-    await services.fileSystem.writeText(thumbnailUri, '');
-  }
+async function hasThumbnail({ fileSystem }: Services, thumbnailUri: string): Promise<boolean> {
+  return Boolean(await fileSystem.getFileSize(thumbnailUri));
 }
 
 /**
  * Returns the URI of the first page's image, which is rendered on first use, or null if the
- * document is encrypted or too complex to render. `signal` cancels a render only while it is queued.
+ * document is encrypted or has stopped the engine. `signal` cancels only a render that is queued.
  */
 export async function ensureThumbnail(
   services: Services,
@@ -56,16 +48,20 @@ export async function ensureThumbnail(
   signal?: AbortSignal,
 ): Promise<string | null> {
   const thumbnailUri = services.files.getThumbnailUri(document);
-  if (thumbnailUri === null) return null;
-  const getThumbnailSize = (): Promise<number | null> =>
-    services.fileSystem.getFileSize(thumbnailUri);
+  if (thumbnailUri === null || (await hasThumbnail(services, thumbnailUri))) return thumbnailUri;
 
-  let sizeBytes = await getThumbnailSize();
-  sizeBytes ??= await enqueueRender(async () => {
+  return enqueueRender(async () => {
     throwIfCancelled(signal);
-    if ((await getThumbnailSize()) === null)
-      await createThumbnailFile(services, document, thumbnailUri);
-    return getThumbnailSize();
+    if (unrenderableDocumentIds.has(document.id)) return null;
+    if (await hasThumbnail(services, thumbnailUri)) return thumbnailUri;
+    try {
+      await renderThumbnail(services, document, thumbnailUri);
+      return thumbnailUri;
+    } catch (error) {
+      if (hasErrorCode(error, 'engineCrashed') || hasErrorCode(error, 'operationTimeout')) {
+        unrenderableDocumentIds.add(document.id);
+      }
+      throw error;
+    }
   });
-  return sizeBytes ? thumbnailUri : null;
 }
