@@ -12,6 +12,7 @@ import { RowFrame } from './RowFrame';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   value?: string;
   icon?: LucideIcon;
@@ -32,6 +33,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   value,
   icon,
@@ -51,7 +53,7 @@ export function ListRow({
       leading={leading ?? (icon && <Icon icon={icon} color={iconColor ?? titleColor} />)}
     >
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <AppText variant="rowTitle" color={titleColor} align="left" numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -61,7 +63,11 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
+        <AppText
+          color="textSecondary"
+          numberOfLines={1}
+          style={[styles.value, Boolean(trailing) && styles.valueBeforeTrailing]}
+        >
           {value}
         </AppText>
       )}
@@ -74,4 +80,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '45%' },
+  valueBeforeTrailing: { marginRight: spacing.xs },
 });

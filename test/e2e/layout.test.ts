@@ -100,7 +100,7 @@ test('a conversion that failed to print succeeds on Retry', async ({ app, page }
   await openLayout(app);
   await page.route(PRINT_REQUEST_PATTERN, (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Convert' }).click();
-  await expect(page.getByRole('heading', { name: 'Conversion failed' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Couldn’t create your PDF' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Retry' }).click();
 

@@ -42,7 +42,7 @@ export function AnnotateScreen({ navigation, route }: AnnotateScreenProps): Reac
       background="canvas"
       header={<NavigationBar title="Annotate" onBack={() => navigation.goBack()} />}
     >
-      <LoadState query={draft} errorTitle="This document couldn’t be opened" />
+      <LoadState query={draft} errorTitle="Couldn’t open this document" />
     </Screen>
   );
 }

@@ -2,9 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
-import { getUserMessage } from '@/domain/errors';
+import { FailureState } from '@/components/FailureState';
 import { useTheme } from '@/theme/useTheme';
 
 interface LoadStateProps {
@@ -25,10 +23,6 @@ export function LoadState({ query, errorTitle }: LoadStateProps): ReactNode {
     );
   }
   return (
-    <ErrorState
-      title={errorTitle}
-      message={getUserMessage(query.error)}
-      actions={<Button label="Try again" onPress={() => void query.refetch()} />}
-    />
+    <FailureState title={errorTitle} error={query.error} onRetry={() => void query.refetch()} />
   );
 }

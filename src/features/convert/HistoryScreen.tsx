@@ -1,17 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CenteredPane } from '@/components/CenteredPane';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StatusMessage } from '@/components/StatusMessage';
 import { hasOutcome } from '@/domain/conversionHistory';
-import { getUserMessage } from '@/domain/errors';
 import type { RootStackParamList } from '@/domain/routes';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
 import { contentColumnStyle, MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
@@ -34,10 +34,10 @@ export function HistoryScreen({
   function renderContent(): ReactNode {
     if (query.isError) {
       return (
-        <ErrorState
+        <FailureState
           title="Couldn’t load your history"
-          message={getUserMessage(query.error)}
-          actions={<Button label="Retry" onPress={() => void query.refetch()} />}
+          error={query.error}
+          onRetry={() => void query.refetch()}
         />
       );
     }
@@ -52,9 +52,9 @@ export function HistoryScreen({
     return (
       <CenteredPane>
         <StatusMessage
-          title="No conversions yet"
-          message="Every page and file you convert is listed here."
-          action={<Button label="Convert a page" onPress={() => navigation.goBack()} />}
+          title="Nothing converted yet"
+          message={'Every page and file you convert\nis listed here.'}
+          action={<Button label="Convert a page" icon={Plus} onPress={() => navigation.goBack()} />}
         />
       </CenteredPane>
     );

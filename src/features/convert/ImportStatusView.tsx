@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { getErrorIcon } from '@/components/errorIcons';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ProgressView } from '@/components/ProgressView';
 import { Screen } from '@/components/Screen';
 import { useBackHandler } from '@/components/useBackHandler';
-import { getUserMessage, type AppError } from '@/domain/errors';
+import type { AppError } from '@/domain/errors';
 
 interface ImportStatusViewProps {
   fileName: string;
@@ -32,15 +31,14 @@ export function ImportStatusView({
       header={<NavigationBar title="Import file" subtitle={fileName} onBack={onClose} />}
     >
       {error ? (
-        <ErrorState
-          icon={getErrorIcon(error.code)}
-          title="Can’t import this file"
-          message={getUserMessage(error)}
+        <FailureState
+          title="Couldn’t import this file"
+          error={error}
           actions={<Button label="Choose another file" onPress={onPickFile} />}
         />
       ) : (
         <ProgressView
-          title="Importing"
+          title="Importing your file"
           subtitle="The file stays on this device."
           onCancel={onClose}
         />

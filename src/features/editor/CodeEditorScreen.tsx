@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
-import { getUserMessage } from '@/domain/errors';
 import { useServices } from '@/runtime/RuntimeProvider';
 
 import { CodeEditor } from './CodeEditor';
@@ -26,12 +23,10 @@ export function CodeEditorScreen(): ReactNode {
       header={<NavigationBar title="Code editor" onBack={() => navigation.goBack()} />}
     >
       {draftQuery.isError && (
-        <ErrorState
+        <FailureState
           title="Couldn’t open your draft"
-          message={getUserMessage(draftQuery.error)}
-          actions={
-            <Button label="Retry" icon={RotateCw} onPress={() => void draftQuery.refetch()} />
-          }
+          error={draftQuery.error}
+          onRetry={() => void draftQuery.refetch()}
         />
       )}
     </Screen>

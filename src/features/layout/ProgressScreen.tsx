@@ -1,15 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { getErrorIcon } from '@/components/errorIcons';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { ProgressView } from '@/components/ProgressView';
 import { Screen } from '@/components/Screen';
 import { useBackHandler } from '@/components/useBackHandler';
-import { getUserMessage } from '@/domain/errors';
 import type { RootStackParamList } from '@/domain/routes';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
 import type { ConversionResult } from '@/services/conversion/renderCapture';
@@ -47,27 +44,24 @@ export function ProgressScreen({
           onCancel={cancelConversion}
         />
       ) : (
-        <ErrorState
-          icon={getErrorIcon(state.error.code)}
-          title="Conversion failed"
-          message={getUserMessage(state.error)}
+        <FailureState
+          title="Couldn’t create your PDF"
+          error={state.error}
           actions={
-            <>
-              <ButtonRow>
-                <Button
-                  label="Change mode"
-                  variant="outlined"
-                  onPress={() => navigation.popTo('Preview', { jobId })}
-                />
-                <Button
-                  label="Change layout"
-                  variant="outlined"
-                  onPress={() => navigation.goBack()}
-                />
-              </ButtonRow>
-              <Button label="Retry" icon={RotateCw} onPress={retryConversion} />
-            </>
+            <ButtonRow>
+              <Button
+                label="Change mode"
+                variant="outlined"
+                onPress={() => navigation.popTo('Preview', { jobId })}
+              />
+              <Button
+                label="Change layout"
+                variant="outlined"
+                onPress={() => navigation.goBack()}
+              />
+            </ButtonRow>
           }
+          onRetry={retryConversion}
         />
       )}
     </Screen>

@@ -4,7 +4,6 @@ import CodeXml from 'lucide-react-native/icons/code-xml';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Globe from 'lucide-react-native/icons/globe';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,13 +11,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { getErrorIcon } from '@/components/errorIcons';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { ListRow } from '@/components/ListRow';
 import { TextButton } from '@/components/TextButton';
 import { formatJobTitle } from '@/domain/conversionHistory';
 import type { ConversionJob } from '@/domain/conversionJob';
-import { getUserMessage, type AppError } from '@/domain/errors';
+import type { AppError } from '@/domain/errors';
 import type { RootStackParamList } from '@/domain/routes';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -51,44 +49,35 @@ export function LoadFailureView({
     navigation.popTo('MainTabs', { screen: 'Convert', params: { opensFilePicker: true } });
   }
 
-  const actions = (
-    <>
-      {job.sourceType === 'url' && (
-        <ButtonRow>
-          <Button
-            label="Import file"
-            icon={FileUp}
-            variant="outlined"
-            onPress={importFile}
-            style={styles.alternative}
-          />
-          <Button
-            label="Code editor"
-            icon={CodeXml}
-            variant="outlined"
-            onPress={() => navigation.replace('CodeEditor')}
-            style={styles.alternative}
-          />
-        </ButtonRow>
-      )}
-      <Button label="Retry" icon={RotateCw} onPress={onRetry} />
-    </>
+  const actions = job.sourceType === 'url' && (
+    <ButtonRow>
+      <Button
+        label="Import file"
+        icon={FileUp}
+        variant="outlined"
+        onPress={importFile}
+        style={styles.alternative}
+      />
+      <Button
+        label="Code editor"
+        icon={CodeXml}
+        variant="outlined"
+        onPress={() => navigation.replace('CodeEditor')}
+        style={styles.alternative}
+      />
+    </ButtonRow>
   );
 
   return (
     <View style={styles.cover}>
-      <ErrorState
-        icon={getErrorIcon(error.code)}
-        title={title}
-        message={getUserMessage(error)}
-        actions={actions}
-      >
+      <FailureState title={title} error={error} actions={actions} onRetry={onRetry}>
         <Card>
           <ListRow
             icon={icon}
             iconColor="textSecondary"
             title={formatJobTitle(job)}
-            subtitle="Kept in Recent to retry later"
+            titleLineCount={1}
+            subtitle="Kept in Recent to retry"
             trailing={
               <View style={styles.badge}>
                 <AppText variant="small" color="danger">
@@ -101,7 +90,7 @@ export function LoadFailureView({
         {onShowPage && (
           <TextButton label="Show the page anyway" onPress={onShowPage} style={styles.link} />
         )}
-      </ErrorState>
+      </FailureState>
     </View>
   );
 }

@@ -1,12 +1,9 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { getErrorIcon } from '@/components/errorIcons';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { playErrorHaptic } from '@/components/haptics';
 import { Screen } from '@/components/Screen';
-import { getUserMessage, toAppError } from '@/domain/errors';
 
 import { ToolNavigationBar } from './ToolNavigationBar';
 import { useBackOverride } from './useBackOverride';
@@ -24,16 +21,11 @@ export function FailureStep({ title, error, onRetry, onDismiss }: FailureStepPro
 
   return (
     <Screen isFullWidth header={<ToolNavigationBar />}>
-      <ErrorState
-        icon={getErrorIcon(toAppError(error).code)}
+      <FailureState
         title={title}
-        message={getUserMessage(error)}
-        actions={
-          <>
-            <Button label="Back to options" variant="outlined" onPress={onDismiss} />
-            <Button label="Retry" icon={RotateCw} onPress={onRetry} />
-          </>
-        }
+        error={error}
+        actions={<Button label="Back to options" variant="outlined" onPress={onDismiss} />}
+        onRetry={onRetry}
       />
     </Screen>
   );
