@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { getUserMessage } from '@/domain/errors';
@@ -29,6 +29,8 @@ interface TextPromptSheetProps extends TextPromptProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  /** Dismissing the sheet submits edited text instead of discarding it. `validate` is not applied. */
+  submitsOnDismiss?: boolean;
 }
 
 export function TextPromptSheet({
@@ -36,11 +38,27 @@ export function TextPromptSheet({
   onClose,
   title,
   subtitle,
+  submitsOnDismiss = false,
   ...promptProps
 }: TextPromptSheetProps): ReactNode {
+  const editedTextRef = useRef('');
+  useEffect(() => {
+    editedTextRef.current = '';
+  }, [isOpen]);
+
+  function recordEditedText(text: string): void {
+    editedTextRef.current = text.trim();
+  }
+
+  function handleDismissal(): void {
+    if (submitsOnDismiss && editedTextRef.current !== '')
+      promptProps.onSubmit(editedTextRef.current);
+    else onClose();
+  }
+
   return (
-    <ModalSheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>
-      <TextPrompt {...promptProps} />
+    <ModalSheet isOpen={isOpen} onClose={handleDismissal} title={title} subtitle={subtitle}>
+      <TextPrompt {...promptProps} onChangeText={recordEditedText} />
     </ModalSheet>
   );
 }
@@ -50,9 +68,10 @@ function TextPrompt({
   submitLabel = 'Save',
   validate,
   onSubmit,
+  onChangeText,
   children,
   ...fieldProps
-}: TextPromptProps): ReactNode {
+}: TextPromptProps & { onChangeText: (text: string) => void }): ReactNode {
   const [text, setText] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const trimmedText = text.trim();
@@ -70,6 +89,7 @@ function TextPrompt({
   function changeText(nextText: string): void {
     setText(nextText);
     setErrorMessage(null);
+    onChangeText(nextText);
   }
 
   return (

@@ -46,8 +46,7 @@ export function PageEditor({
     dispatch,
   );
 
-  if (!pageImage.data)
-    return <LoadState query={pageImage} errorTitle="This page couldn’t be shown" />;
+  if (!pageImage.data) return <LoadState query={pageImage} errorTitle="Couldn’t show this page" />;
   return (
     <>
       <PageCanvas
@@ -66,6 +65,7 @@ export function PageEditor({
         maxLength={MAX_NOTE_LENGTH}
         multiline
         submitLabel="Done"
+        submitsOnDismiss
         onSubmit={submitNoteText}
         onClose={cancelNoteEditing}
       />
