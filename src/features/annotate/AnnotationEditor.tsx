@@ -7,12 +7,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
-import { playSuccessHaptic } from '@/components/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
+import { InlineNotice } from '@/components/InlineNotice';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
-import { showErrorToast } from '@/components/toasts';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { getUserMessage } from '@/domain/errors';
 import type { LibraryDocument } from '@/domain/library';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { saveAnnotationDraft, type AnnotationDraft } from '@/services/annotations/annotationDraft';
@@ -45,9 +47,13 @@ export function AnnotationEditor({
   const saving = useMutation({
     mutationFn: () => saveAnnotationDraft(services, draft, history.annotations),
     onSuccess: playSuccessHaptic,
-    onError: showErrorToast,
+    onError: playErrorHaptic,
   });
   const hasChanges = history.undoStack.length > 0;
+  const saveWarning = saving.isError
+    ? `Your annotations couldn’t be saved. ${getUserMessage(saving.error)}`
+    : undefined;
+  useAnnouncement(saveWarning);
 
   // An effect, so that the guard is already disabled when the screen is removed.
   useEffect(() => {
@@ -91,6 +97,9 @@ export function AnnotationEditor({
     // A change made during the save would be lost.
     <View style={[styles.fill, saving.isPending && styles.inert]}>
       <Screen isFullWidth background="canvas" header={header} footer={<AnnotationToolbar />}>
+        {saveWarning !== undefined && (
+          <InlineNotice tone="warning" message={saveWarning} style={styles.warning} />
+        )}
         <View
           style={styles.fill}
           onLayout={({ nativeEvent: { layout } }) =>
@@ -126,5 +135,6 @@ export function AnnotationEditor({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
+  warning: { marginTop: spacing.md, marginHorizontal: spacing.md },
   historyButtons: { flexDirection: 'row', gap: spacing.sm },
 });

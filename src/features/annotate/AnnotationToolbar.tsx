@@ -2,8 +2,8 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FooterBar } from '@/components/FooterBar';
@@ -11,7 +11,7 @@ import { ToolbarItem } from '@/components/ToolbarItem';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
-import { ColorPicker, WidthPicker } from './StrokeOptions';
+import { ColorPicker, WidthCycleButton, WidthPicker } from './StrokeOptions';
 import { useToolStore } from './toolStore';
 
 const TOOLS = [
@@ -26,9 +26,14 @@ const TOOL_HINTS = {
   eraser: 'Tap or drag over a mark to erase it',
 };
 
+/** Five colours, the separator and three stroke widths. */
+const PEN_OPTIONS_WIDTH = 361;
+
 function ToolOptions(): ReactNode {
   const styles = useStyles();
   const settings = useToolStore();
+  const WidthControl =
+    useWindowDimensions().width < PEN_OPTIONS_WIDTH ? WidthCycleButton : WidthPicker;
   switch (settings.tool) {
     case 'pen':
       return (
@@ -38,7 +43,7 @@ function ToolOptions(): ReactNode {
             onChange={(penColor) => useToolStore.setState({ penColor })}
           />
           <View style={styles.separator} />
-          <WidthPicker
+          <WidthControl
             value={settings.strokeWidth}
             onChange={(strokeWidth) => useToolStore.setState({ strokeWidth })}
           />
@@ -63,6 +68,10 @@ function ToolOptions(): ReactNode {
 export function AnnotationToolbar(): ReactNode {
   const styles = useStyles();
   const selectedTool = useToolStore((settings) => settings.tool);
+
+  // The next document must not open with the eraser selected.
+  useEffect(() => () => useToolStore.setState({ tool: 'pen' }), []);
+
   return (
     <>
       <ScrollView
@@ -102,7 +111,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
   },
   separator: { width: 1, height: 24, marginHorizontal: spacing.xs, backgroundColor: colors.border },
 }));

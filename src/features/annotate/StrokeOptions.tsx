@@ -19,6 +19,8 @@ interface PickerProps<Value> {
 
 export function ColorPicker({ value, onChange }: PickerProps<string>): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const ringColor = value === INK_COLORS.Black ? colors.text : value;
   return Object.entries(INK_COLORS).map(([name, color]) => (
     <SpringPressable
       key={name}
@@ -28,7 +30,7 @@ export function ColorPicker({ value, onChange }: PickerProps<string>): ReactNode
       style={styles.target}
       onPress={() => onChange(color)}
     >
-      <View style={[styles.ring, color === value && { borderColor: color }]}>
+      <View style={[styles.ring, color === value && { borderColor: ringColor }]}>
         <View
           style={[
             styles.swatch,
@@ -51,7 +53,6 @@ export function ColorPicker({ value, onChange }: PickerProps<string>): ReactNode
 
 export function WidthPicker({ value, onChange }: PickerProps<number>): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   return Object.entries(STROKE_WIDTHS).map(([name, width]) => (
     <SpringPressable
       key={name}
@@ -61,17 +62,42 @@ export function WidthPicker({ value, onChange }: PickerProps<number>): ReactNode
       style={[styles.target, width === value && styles.selectedTarget]}
       onPress={() => onChange(width)}
     >
-      <Svg width={24} height={24}>
-        <Path
-          d={SAMPLE_STROKE_PATH}
-          fill="none"
-          stroke={width === value ? colors.primary : colors.text}
-          strokeWidth={width}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <StrokeSample width={width} isSelected={width === value} />
     </SpringPressable>
   ));
+}
+
+/** Replaces WidthPicker in a narrow window. Each press selects the next stroke width. */
+export function WidthCycleButton({ value, onChange }: PickerProps<number>): ReactNode {
+  const styles = useStyles();
+  const name = Object.entries(STROKE_WIDTHS).find(([, width]) => width === value)?.[0];
+  const nextWidth =
+    Object.values(STROKE_WIDTHS).find((width) => width > value) ?? STROKE_WIDTHS.Thin;
+  return (
+    <SpringPressable
+      role="button"
+      aria-label={`Pen width: ${name}`}
+      style={[styles.target, styles.selectedTarget]}
+      onPress={() => onChange(nextWidth)}
+    >
+      <StrokeSample width={value} isSelected />
+    </SpringPressable>
+  );
+}
+
+function StrokeSample({ width, isSelected }: { width: number; isSelected: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg width={24} height={24}>
+      <Path
+        d={SAMPLE_STROKE_PATH}
+        fill="none"
+        stroke={isSelected ? colors.primary : colors.text}
+        strokeWidth={width}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

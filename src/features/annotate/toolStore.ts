@@ -11,7 +11,7 @@ export interface ToolSettings {
   strokeWidth: number;
 }
 
-/** The user's choices last until the app closes. */
+/** Colours and stroke width persist until the app closes. */
 export const useToolStore = create<ToolSettings>(() => ({
   tool: 'pen',
   penColor: INK_COLORS.Red,
