@@ -8,6 +8,7 @@ import { durationsMs } from '@/theme/motion';
 
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetPresenter } from './SheetPresenter';
+import { hideToast } from './toasts';
 import { useBackHandler } from './useBackHandler';
 
 interface ModalSheetProps extends SheetContentProps {
@@ -49,6 +50,7 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
 
   useEffect(() => {
     if (!isOpen) return undefined;
+    hideToast();
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, [isOpen]);

@@ -5,13 +5,12 @@ import Animated, { clamp, Easing, useAnimatedStyle, useSharedValue } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics';
 import { durationsMs } from '@/theme/motion';
 
 import { useSheetRegistration } from './SheetHost';
 import { SheetPhaseContext } from './SheetPhaseContext';
 
-const MAX_SHEET_WIDTH = 560;
 const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['88%'];
 const OPEN_ANIMATION = { duration: durationsMs.sheetOpen, easing: Easing.out(Easing.cubic) };
@@ -83,7 +82,7 @@ export function SheetPresenter({
         onChange={(index) => index > CLOSED_INDEX && setOpenPhase('open')}
         // After a programmatic close, the caller may already have opened another sheet.
         onClose={isOpen ? onClose : undefined}
-        style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_SHEET_WIDTH) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2) }}
       >
         <SheetPhaseContext value={isOpen ? openPhase : 'closing'}>{children}</SheetPhaseContext>
       </BottomSheet>

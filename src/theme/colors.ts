@@ -18,7 +18,6 @@ const fixedColors = {
   onGradientBorder: 'rgba(255, 255, 255, 0.3)',
   overlay: '#1E293B',
   onOverlay: '#FFFFFF',
-  backdrop: 'rgba(15, 23, 42, 0.5)',
 };
 
 export const lightColors = {
@@ -29,6 +28,7 @@ export const lightColors = {
   surfaceRaised: '#FFFFFF',
   surfaceFloating: '#FFFFFF',
   canvas: '#E6EAF1',
+  backdrop: 'rgba(15, 23, 42, 0.5)',
   border: '#E2E8F0',
   borderStrong: '#7F8DA3',
   text: '#0F172A',
@@ -58,6 +58,7 @@ export const darkColors: ThemeColors = {
   surfaceRaised: '#2E2E36',
   surfaceFloating: '#222228',
   canvas: '#0B0B0D',
+  backdrop: 'rgba(0, 0, 0, 0.64)',
   border: '#2A2A31',
   borderStrong: '#747B8B',
   text: '#F1F5F9',
