@@ -65,7 +65,13 @@ export function DocumentRow({
       leading={<PageImage uri={thumbnailUri} width={42} isLocked={isLocked} />}
     >
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={titleLineCount}>
+        <AppText
+          variant="strong"
+          align="left"
+          numberOfLines={titleLineCount}
+          // Copies differ only in a suffix. Android supports `middle` only for a single line.
+          ellipsizeMode={titleLineCount === 1 ? 'middle' : 'tail'}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -70,6 +70,7 @@ export function NavigationBar({
                 role="heading"
                 variant={title.length > MAX_HEADING_LENGTH ? 'strong' : 'heading'}
                 align="center"
+                ellipsizeMode="middle"
                 {...textProps}
               >
                 {title}

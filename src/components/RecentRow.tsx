@@ -68,7 +68,12 @@ export function RecentRow({
   return (
     <RowFrame {...frameProps} minHeight={68} leading={leading} control={retryButton}>
       <View style={styles.text}>
-        <AppText variant="strong" color={isDeleted ? 'textSecondary' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="strong"
+          color={isDeleted ? 'textSecondary' : 'text'}
+          align="left"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
         <AppText

@@ -38,6 +38,7 @@ export function DocumentChoiceList({
       <CardSegment isFirst={index === 0} isLast={index === documents.length - 1}>
         <LibraryDocumentRow
           document={item}
+          titleLineCount={2}
           hasSeparator={index > 0}
           isSelected={selectedIds?.includes(item.id)}
           selectionOrder={selectedIds && selectedIds.indexOf(item.id) + 1}
@@ -72,7 +73,7 @@ export function DocumentChoiceList({
         <StatusMessage
           {...messageProps}
           icon={SearchX}
-          title="No matching documents"
+          title="No documents found"
           message="Try other words, or tap “From files”."
         />
       );
