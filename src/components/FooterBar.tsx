@@ -51,7 +51,7 @@ export function FooterBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
-  caption: { marginTop: 10, marginBottom: -spacing.xs, paddingHorizontal: spacing.gutter },
+  caption: { marginTop: 10, paddingHorizontal: spacing.gutter },
   stack: {
     ...contentColumnStyle,
     gap: spacing.md,

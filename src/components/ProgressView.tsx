@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -10,8 +10,7 @@ import { PageIllustration } from './PageIllustration';
 import { ProgressRing } from './ProgressRing';
 import { ProgressStageRow } from './ProgressStageRow';
 import { useAnnouncement } from './useAnnouncement';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ProgressViewProps {
   title: string;
@@ -33,7 +32,7 @@ export function ProgressView({
   fraction,
   onCancel,
 }: ProgressViewProps): ReactNode {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const ringSize = isShortWindow ? 104 : 160;
   const stageFraction =
     stages.length > 1 ? Math.min(1, (activeStageIndex + 0.5) / stages.length) : undefined;

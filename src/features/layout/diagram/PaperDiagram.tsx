@@ -7,7 +7,7 @@ import type { LayoutSettings } from '@/domain/layout';
 import { getContentSize, getEffectiveMargins, getPaperSize } from '@/domain/pageGeometry';
 import type { StampValues } from '@/domain/stamps';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 import { durationsMs } from '@/theme/motion';
 
 import { DiagramStamps } from './DiagramStamps';
@@ -32,7 +32,10 @@ interface PaperDiagramProps {
 export function PaperDiagram({ layout, stampValues }: PaperDiagramProps): ReactNode {
   const styles = useStyles();
   const windowSize = useWindowDimensions();
-  const maxWidth = Math.min(MAX_PAPER_SIDE, windowSize.width - 2 * HEIGHT_LABEL_WIDTH);
+  const maxWidth = Math.min(
+    MAX_PAPER_SIDE,
+    windowSize.width - 2 * (HEIGHT_LABEL_WIDTH + spacing.sm),
+  );
   const maxHeight = Math.min(MAX_PAPER_SIDE, windowSize.height * MAX_WINDOW_HEIGHT_FRACTION);
   const { widthMm, heightMm } = getPaperSize(layout);
   const pointsPerMm = Math.min(maxWidth / widthMm, maxHeight / heightMm);

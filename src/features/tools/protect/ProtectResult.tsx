@@ -11,6 +11,7 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { Screen } from '@/components/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import type { LibraryDocument } from '@/domain/library';
 import { DeleteDocumentsSheet } from '@/features/library/actions/DeleteDocumentsSheet';
 import { LibraryDocumentRow } from '@/features/library/LibraryDocumentRow';
@@ -34,6 +35,7 @@ function describeOriginal({ encrypted, document }: ToolInput): string {
 
 export function ProtectResult({ document, password, original }: ProtectResultProps): ReactNode {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   useAnnouncement(`${TITLE}. ${describeOriginal(original)}`);
 
@@ -66,7 +68,7 @@ export function ProtectResult({ document, password, original }: ProtectResultPro
         />
         <View style={styles.original}>
           <InlineNotice tone="warning" message={describeOriginal(original)} />
-          {original.document && (
+          {original.document && !isShortWindow && (
             <Card>
               <LibraryDocumentRow accessible document={original.document} />
             </Card>

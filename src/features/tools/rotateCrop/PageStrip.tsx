@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import type { ToolInput } from '@/services/tools/toolInput';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { contentColumnStyle, radii, spacing } from '@/theme/metrics';
 
 import { PageThumbnail } from '../pages/PageThumbnail';
 import { isFullPage } from './cropGeometry';
@@ -73,6 +73,7 @@ export function PageStrip({
         data={transforms}
         renderItem={renderPage}
         showsHorizontalScrollIndicator={false}
+        style={contentColumnStyle}
         contentContainerStyle={styles.listContent}
       />
     </View>
