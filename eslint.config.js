@@ -52,6 +52,8 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'no-nested-ternary': 'error',
+      // A Playwright fixture must destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
       // tsc reports the same faults without parsing every imported package.
       'import/namespace': 'off',

@@ -42,8 +42,8 @@ export const CHROMIUM_ARGUMENTS = [
 
 /** Returns the executable named by CHROMIUM_PATH, or else the first one found on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  for (const name of CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES) {
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
+  for (const name of configuredPath ? [configuredPath] : EXECUTABLE_NAMES) {
     const executablePath = which.sync(name, { nothrow: true });
     if (executablePath) return executablePath;
   }

@@ -1,3 +1,6 @@
+// Creating a formatter is slow in Hermes on Android.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${NUMBER_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

@@ -33,16 +33,15 @@ export async function populateTemporaryDirectory<Result>(
 }
 
 /** Runs `operation` with a new directory, and deletes the directory however it ends. */
-export async function runInTemporaryDirectory<Result>(
+export function runInTemporaryDirectory<Result>(
   services: TemporaryFileServices,
   operation: (directoryUri: string) => Promise<Result>,
 ): Promise<Result> {
-  const directoryUri = await createTemporaryDirectory(services);
-  try {
-    return await operation(directoryUri);
-  } finally {
+  return populateTemporaryDirectory(services, async (directoryUri) => {
+    const result = await operation(directoryUri);
     await services.fileSystem.deleteDirectory(directoryUri);
-  }
+    return result;
+  });
 }
 
 export async function purgeTemporaryFiles(fileSystem: FileSystem): Promise<void> {
