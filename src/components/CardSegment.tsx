@@ -14,7 +14,9 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      <View style={[isFirst && styles.firstContent, isLast && styles.lastContent]}>{children}</View>
+    </View>
   );
 }
 
@@ -32,4 +34,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  // The borders add no height. FlashList ignores a difference of one pixel from its estimate, which
+  // would leave gaps between the rows.
+  firstContent: { marginTop: -1 },
+  lastContent: { marginBottom: -1 },
 }));
