@@ -52,7 +52,8 @@ export interface ResourceReference {
 }
 
 export interface StoredResource extends ResourceReference {
-  fileUri: string;
+  /** A small resource is held in the index itself, which saves a file and its bridge calls. */
+  content: { fileUri: string } | { base64: string };
   sizeBytes: number;
   contentType: string;
   /** The URL after redirects, against which a stylesheet's references resolve. */

@@ -16,10 +16,11 @@ import type { PageClient } from '../conversion/PageClient';
 import type { Services } from '../Services';
 import { receiveTransfer } from './receiveTransfer';
 
+const MAX_INLINE_BASE64_LENGTH = 64 * 1024;
+
 type ResourceServices = Pick<Services, 'fileSystem' | 'network'>;
-type ResponseDetails = Pick<StoredResource, 'contentType' | 'responseUrl'>;
 type FailureStatus = Exclude<PageResults['fetchResource']['status'], 'loaded'>;
-type LoadResult = ResponseDetails | FailureStatus;
+type LoadResult = Omit<StoredResource, keyof ResourceReference> | FailureStatus;
 
 interface ResourceRequest {
   page: PageClient;
@@ -39,14 +40,21 @@ async function loadFromPage(
   if (result.status !== 'loaded') return result.status;
 
   const { base64, contentType, responseUrl } = result;
-  await assertFreeSpace(fileSystem, base64.chunkCount * TRANSFER_CHUNK_LENGTH);
+  const { chunkCount, firstChunk } = base64;
+  if (chunkCount === 1 && firstChunk.length <= MAX_INLINE_BASE64_LENGTH) {
+    const sizeBytes = Math.floor((firstChunk.replaceAll('=', '').length * 3) / 4);
+    return { content: { base64: firstChunk }, sizeBytes, contentType, responseUrl };
+  }
+
+  await assertFreeSpace(fileSystem, chunkCount * TRANSFER_CHUNK_LENGTH);
   await fileSystem.writeText(fileUri, '');
   await receiveTransfer(page, base64, (chunk) => fileSystem.appendBase64(fileUri, chunk), signal);
-  return { contentType, responseUrl };
+  const sizeBytes = (await fileSystem.getFileSize(fileUri)) ?? 0;
+  return { content: { fileUri }, sizeBytes, contentType, responseUrl };
 }
 
 async function downloadResource(
-  { network }: ResourceServices,
+  { fileSystem, network }: ResourceServices,
   { reference, fileUri, signal }: ResourceRequest,
 ): Promise<LoadResult> {
   // Web views upgrade the `http:` images of a secure page in the same way.
@@ -67,7 +75,12 @@ async function downloadResource(
     { signal, timeoutMs: RESOURCE_TIMEOUT_MS, timeoutCode: 'loadTimeout' },
   );
   if (!isAccepted(response)) return 'failed';
-  return { contentType: response.contentType ?? '', responseUrl: response.url };
+  return {
+    content: { fileUri },
+    sizeBytes: (await fileSystem.getFileSize(fileUri)) ?? 0,
+    contentType: response.contentType ?? '',
+    responseUrl: response.url,
+  };
 }
 
 /** Only cancellation and a full disk end the job. The snapshot reports what is missing. */
@@ -91,7 +104,7 @@ export async function storeResource(
   services: ResourceServices,
   request: ResourceRequest,
 ): Promise<StoredResource | null> {
-  const { reference, fileUri, sourceType } = request;
+  const { reference, sourceType } = request;
   let result = await attemptLoad(services, () => loadFromPage(services, request, 'fetchResource'));
   if (result === 'blocked' && sourceType === 'url') {
     result = await attemptLoad(services, () => downloadResource(services, request));
@@ -101,7 +114,5 @@ export async function storeResource(
       loadFromPage(services, request, 'readLoadedResource'),
     );
   }
-  if (typeof result === 'string') return null;
-  const sizeBytes = (await services.fileSystem.getFileSize(fileUri)) ?? 0;
-  return { ...reference, ...result, fileUri, sizeBytes };
+  return typeof result === 'string' ? null : { ...reference, ...result };
 }

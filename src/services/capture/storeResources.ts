@@ -15,7 +15,7 @@ import type { PageClient } from '../conversion/PageClient';
 import type { Services } from '../Services';
 import { storeResource } from './storeResource';
 
-const MAX_CONCURRENT_LOADS = 8;
+const MAX_CONCURRENT_LOADS = 12;
 
 /** No load starts after this time, so that many unresponsive hosts cannot add up their timeouts. */
 const TOTAL_TIMEOUT_MS = 120_000;

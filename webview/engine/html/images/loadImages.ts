@@ -5,11 +5,16 @@ import { EMPTY_URL, getFragment, isDataUrl } from '../../../dom/urls';
 import type { ImageReference } from '../inline/imageReferences';
 import { selectInScopes } from '../inline/scopes';
 import type { ParsedCapture } from '../parseCapture';
+import { encodeDataUrl } from '../resources/encodeDataUrl';
+import type { BinaryResource } from '../resources/ResourceStore';
 
 const MAX_CONCURRENT_READS = 6;
 
 /** A shorter data URL is an icon, which stays as it is. */
 const MIN_RESAMPLED_URL_LENGTH = 1024;
+
+/** A larger SVG file is embedded only if the layout shows it. */
+const MAX_ICON_BYTES = 16 * 1024;
 
 export interface SnapshotImage {
   blob: Blob;
@@ -41,16 +46,22 @@ export function loadImageElement(url: string): Promise<HTMLImageElement | null> 
   });
 }
 
+/** Returns the URL under which the measuring frame shows `file`. */
 async function addImage(
   images: SnapshotImages,
-  blob: Blob,
+  file: BinaryResource,
   isUsedInCss: boolean,
-): Promise<string | null> {
+): Promise<string> {
+  const isSmallImage = file.contentType.startsWith('image/') && file.bytes.length <= MAX_ICON_BYTES;
+  const dataUrl = isSmallImage ? encodeDataUrl(file) : null;
+  if (dataUrl && isFinalUrl(dataUrl)) return dataUrl;
+
+  const blob = new Blob([file.bytes], { type: file.contentType });
   const objectUrl = URL.createObjectURL(blob);
   const element = await loadImageElement(objectUrl);
   if (!element) {
     URL.revokeObjectURL(objectUrl);
-    return null;
+    return EMPTY_URL;
   }
   images.set(objectUrl, {
     blob,
@@ -91,11 +102,12 @@ export async function loadImages(
   const replacements = new Map<string, string>();
   await createLimiter(MAX_CONCURRENT_READS).map(urls, async (url) => {
     const file = await resources.readBytes(url);
-    const blob = file && new Blob([file.bytes], { type: file.contentType });
-    const objectUrl = blob && (await addImage(images, blob, cssUrls.has(url)));
-    replacements.set(url, objectUrl ?? EMPTY_URL);
     // A fragment selects a view of an SVG image.
-    if (objectUrl && blob.type.includes('svg')) replacements.set(url, objectUrl + getFragment(url));
+    const fragment = file?.contentType.includes('svg') ? getFragment(url) : '';
+    replacements.set(
+      url,
+      file ? (await addImage(images, file, cssUrls.has(url))) + fragment : EMPTY_URL,
+    );
   });
   references.forEach((reference) => reference.replaceUrls((url) => replacements.get(url) ?? url));
   selectInScopes(scopes, 'img').forEach((element) => pinIntrinsicSize(element, images));

@@ -12,7 +12,7 @@ const COPIED_PROPERTIES = [
     'color',
   ],
   ...['background-color', 'border-width', 'border-style', 'border-color', 'border-radius'],
-  ...['margin', 'padding', 'flex', 'grid-area', 'visibility', 'opacity'],
+  ...['margin', 'padding', 'flex', 'grid-area', 'visibility', 'opacity', '-webkit-text-security'],
 ];
 
 /** A narrower field is the hidden input of an editor or a custom select. */

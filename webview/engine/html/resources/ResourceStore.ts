@@ -1,7 +1,9 @@
+import { toUint8Array } from 'js-base64';
+
 import type { StoredResource } from '@/domain/capture';
 
 import { isDataUrl, removeFragment } from '../../../dom/urls';
-import { readFileRange, readTextFile } from '../../files';
+import { getFileSize, readFileRange } from '../../files';
 
 export interface BinaryResource {
   bytes: Uint8Array<ArrayBuffer>;
@@ -42,9 +44,14 @@ async function decodeDataUrl(url: string): Promise<BinaryResource | null> {
 export class ResourceStore {
   private readonly resourcesByUrl = new Map<string, StoredResource>();
   private readonly textsByUrl = new Map<string, TextResource>();
+  private indexPosition = 0;
 
+  /** Reads the entries that were appended since the last call. */
   async loadIndex(resourceIndexUri: string): Promise<void> {
-    const lines = (await readTextFile(resourceIndexUri)).split('\n').filter(Boolean);
+    const length = (await getFileSize(resourceIndexUri)) - this.indexPosition;
+    const bytes = await readFileRange(resourceIndexUri, this.indexPosition, length);
+    this.indexPosition += length;
+    const lines = new TextDecoder().decode(bytes).split('\n').filter(Boolean);
     for (const resource of lines.map((line) => JSON.parse(line) as StoredResource)) {
       this.resourcesByUrl.set(resource.url, resource);
     }
@@ -59,8 +66,9 @@ export class ResourceStore {
     if (isDataUrl(url)) return decodeDataUrl(url);
     const resource = this.resourcesByUrl.get(removeFragment(url));
     if (!resource) return null;
-    const { fileUri, sizeBytes, contentType } = resource;
-    return { bytes: await readFileRange(fileUri, 0, sizeBytes), contentType };
+    const { content, sizeBytes, contentType } = resource;
+    if ('base64' in content) return { bytes: toUint8Array(content.base64), contentType };
+    return { bytes: await readFileRange(content.fileUri, 0, sizeBytes), contentType };
   }
 
   async readText(url: string): Promise<TextResource | null> {

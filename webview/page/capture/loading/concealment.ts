@@ -5,14 +5,18 @@ const IDENTITY_MATRIX = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
 /** The share of the reveal score that a transform can take away; opacity decides the rest. */
 const TRANSFORM_WEIGHT = 0.1;
 
+const BLURRED_SCORE = 0.25;
+
 /** Returns 1 for an element that is fully shown, and less as it is faded, shifted or turned away. */
 export function getRevealScore({
   visibility,
   opacity,
   transform,
   position,
+  filter,
 }: CSSStyleDeclaration): number {
   if (visibility !== 'visible') return 0;
+  if (/blur\((?!0px)/.test(filter)) return Number(opacity) * BLURRED_SCORE;
   // A transform on an absolutely positioned element is part of its position.
   if (transform === 'none' || position === 'absolute') return Number(opacity);
   const distance = new DOMMatrix(transform)

@@ -12,7 +12,8 @@ function toggleAttribute({ attributes }: ElementMarkup, name: string, isPresent:
 function getPrintedValue({ type, value, autocomplete, name, id }: HTMLInputElement): string {
   if (type === 'hidden' || value === '') return '';
   // A "Show password" button changes the type to text.
-  const isRevealedPassword = type === 'text' && /passw(or)?d/i.test(autocomplete + name + id);
+  const isRevealedPassword =
+    type === 'text' && /pass(word|wd|code|phrase)|pwd/i.test(autocomplete + name + id);
   return type === 'password' || isRevealedPassword ? PASSWORD_MASK : value;
 }
 
