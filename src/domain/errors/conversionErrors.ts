@@ -8,8 +8,8 @@ export const CONVERSION_ERROR_MESSAGES = {
   httpError: 'The site answered with error {statusCode}.',
   loadTimeout: 'The page didn’t load within 30 seconds.',
   unsupportedContent: 'This address isn’t a web page or a PDF.',
-  localNavigation: 'Links don’t open from a file or the editor, so nothing leaves this phone.',
-  pageCrashed: 'The page stopped working. It may be too large for this phone.',
+  localNavigation: 'Links don’t open from a file or the editor, so nothing leaves this device.',
+  pageCrashed: 'The page stopped working. It may be too large for this device.',
   captureFailed: 'The page couldn’t be captured. Reload it and try again.',
   snapshotTooLarge:
     'This page is too large to convert. Try Article mode, or keep only part of it in Select mode.',

@@ -11,7 +11,7 @@ const ERROR_MESSAGES = {
   ...STORAGE_ERROR_MESSAGES,
   cancelled: 'Cancelled.',
   operationTimeout: 'This took too long and was stopped. Try a smaller page or file.',
-  engineCrashed: 'The phone ran out of memory. Try a smaller page or file.',
+  engineCrashed: 'This device ran out of memory. Try a smaller page or file.',
   unexpected: 'Something went wrong. Try again.',
 } as const;
 
