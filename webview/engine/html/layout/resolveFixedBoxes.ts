@@ -8,7 +8,6 @@ import {
   setStyle,
   updateStyles,
   type Box,
-  type Declarations,
 } from './boxes';
 import { classifyFixedBox } from './classifyFixedBox';
 import { IN_FLOW_STYLE, moveIntoFlow } from './moveIntoFlow';
@@ -40,15 +39,21 @@ function reclaimPanelSpace(root: Box, panel: DOMRect, { widthPx, heightPx }: Siz
 }
 
 /** Prints a bar once: at its place on the first page, or in normal flow where it would cover text. */
-function getPrintedStyle(isDialog: boolean, rect: DOMRect, pageSize: SizePx): Declarations {
-  if (!isDialog && rect.top < pageSize.heightPx * TOP_AREA_SHARE) return { position: 'absolute' };
-  return {
+function printOnce(box: Box, rect: DOMRect, isDialog: boolean, pageSize: SizePx): void {
+  if (!isDialog && rect.top < pageSize.heightPx * TOP_AREA_SHARE) {
+    setStyle(box, { position: 'absolute', translate: 'none' });
+    // The offsets now refer to a positioned ancestor, if there is one.
+    const { left, top } = getRect(box);
+    setStyle(box, { translate: `${rect.left - left}px ${rect.top - top}px` });
+    return;
+  }
+  setStyle(box, {
     ...IN_FLOW_STYLE,
     'box-sizing': 'border-box',
     width: rect.width > 0 ? `${rect.width}px` : 'auto',
     'max-width': '100%',
     ...(isDialog && { height: 'auto', 'min-height': '0' }),
-  };
+  });
 }
 
 /** The print step would repeat each fixed box on every page, over the content. */
@@ -64,7 +69,7 @@ export function resolveFixedBoxes(root: Box, pageSize: SizePx, includesBars: boo
     }
     if (role === 'content' || role === 'background') continue;
     if (role === 'obstruction' || !includesBars) hideBox(box);
-    else setStyle(box, getPrintedStyle(role === 'dialog', rect, pageSize));
+    else printOnce(box, rect, role === 'dialog', pageSize);
   }
   for (const { rect, role } of fixedBoxes) {
     if (role === 'bar' && !includesBars) reclaimPanelSpace(root, rect, pageSize);

@@ -39,6 +39,14 @@ test('resolveFixedBoxes keeps a section that a scroll animation has pinned', asy
   ).toBeVisible();
 });
 
+test('resolveFixedBoxes keeps a header in a positioned wrapper at the top of the page', async ({
+  page,
+}) => {
+  const body = `<div style="position:relative;margin-top:60px"><nav id=subject style="position:fixed;top:0">Menu</nav>${ARTICLE}`;
+  const subject = await applyTransform(page, 'resolveFixedBoxes', body, PAGE_SIZE, true);
+  expect(await subject.boundingBox()).toMatchObject({ y: 0 });
+});
+
 test('resolveStickyBoxes keeps navigation when fixed elements are on', async ({ page }) => {
   const body = `<nav id=subject style="position:sticky;top:0">Menu</nav>${ARTICLE}`;
   await expect(await applyTransform(page, 'resolveStickyBoxes', body, true)).toBeVisible();
