@@ -71,7 +71,7 @@ test('a document whose file is missing says so and can be deleted', async ({ app
   await rm(new URL(app.storage.files.getDocumentUri(document)));
   await launchViewer(app, 'Report');
 
-  await expect(page.getByRole('heading', { name: 'This file is missing' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Couldn’t find this PDF' })).toBeVisible();
   await page.getByRole('button', { name: 'Delete from Library' }).click();
   await pressSheetButton(page, 'Delete “Report”?', 'Delete');
 
@@ -83,5 +83,5 @@ test('a damaged file has its own state', async ({ app, page }) => {
   await app.seedDocument({ title: 'Report', bytes: Buffer.from('%PDF-1.7'), pageCount: 1 });
   await launchViewer(app, 'Report');
 
-  await expect(page.getByRole('heading', { name: 'This PDF can’t be opened' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Couldn’t open this PDF' })).toBeVisible();
 });

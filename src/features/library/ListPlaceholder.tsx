@@ -2,25 +2,23 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StatusMessage } from '@/components/StatusMessage';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { getUserMessage } from '@/domain/errors';
 import { STORAGE_QUERY_KEY } from '@/runtime/RuntimeProvider';
 import { spacing } from '@/theme/metrics';
 
 import { clearFilter } from './libraryStore';
 
-const MIN_HEIGHT_FOR_REGULAR_MESSAGE = 660;
-
 /** Replaces the rows while `search` is loading, has failed or has no matches. */
 export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNode {
   const queryClient = useQueryClient();
-  const { height } = useWindowDimensions();
-  const size = height < MIN_HEIGHT_FOR_REGULAR_MESSAGE ? 'compact' : 'regular';
+  const size = useIsShortWindow() ? 'compact' : 'regular';
 
   function retryQueries(): void {
     void queryClient.invalidateQueries({ queryKey: [STORAGE_QUERY_KEY] });
@@ -39,7 +37,7 @@ export function ListPlaceholder({ search }: { search: UseQueryResult }): ReactNo
         size={size}
         icon={CircleAlert}
         tone="danger"
-        title="Your library couldn’t be read"
+        title="Couldn’t read your Library"
         message={getUserMessage(search.error)}
         action={<Button label="Retry" variant="tinted" onPress={retryQueries} />}
         style={styles.message}

@@ -36,7 +36,7 @@ export function LinkSheet({ url, onClose }: LinkSheetProps): ReactNode {
       await Linking.openURL(address);
       onClose();
     },
-    () => showToast('No app on this phone can open this link.', 'error'),
+    () => showToast('No app on this device can open this link.', 'error'),
   );
 
   return (

@@ -1,4 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
@@ -12,11 +13,11 @@ import { ViewerHeader } from './ViewerHeader';
 
 const FAILURE_TEXTS = {
   missing: {
-    title: 'This file is missing',
-    message: 'The PDF is no longer on this phone. Convert or import it again to get it back.',
+    title: 'Couldn’t find this PDF',
+    message: 'The file is no longer on this device. Convert or import it again to get it back.',
   },
   unreadable: {
-    title: 'This PDF can’t be opened',
+    title: 'Couldn’t open this PDF',
     message: 'The file may be damaged. Try again, or convert or import it once more.',
   },
 };
@@ -46,7 +47,7 @@ export function UnavailableDocument({
               variant="outlined"
               onPress={() => setIsDeleteSheetOpen(true)}
             />
-            <Button label="Try again" onPress={onRetry} />
+            <Button label="Retry" icon={RotateCw} onPress={onRetry} />
           </>
         }
       />

@@ -2,10 +2,8 @@ import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { FailureState } from '@/components/FailureState';
 import { Screen } from '@/components/Screen';
-import { getUserMessage } from '@/domain/errors';
 import type { RootStackParamList } from '@/domain/routes';
 import { useStorageQuery } from '@/runtime/useStorageQuery';
 
@@ -42,10 +40,10 @@ export function ViewerScreen({ navigation, route }: ViewerScreenProps): ReactNod
   return (
     <Screen isFullWidth background="canvas" header={<ViewerHeader />}>
       {query.isError && (
-        <ErrorState
-          title="This document couldn’t be opened"
-          message={getUserMessage(query.error)}
-          actions={<Button label="Try again" onPress={() => void query.refetch()} />}
+        <FailureState
+          title="Couldn’t open this document"
+          error={query.error}
+          onRetry={() => void query.refetch()}
         />
       )}
     </Screen>

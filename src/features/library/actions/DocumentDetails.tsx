@@ -15,7 +15,7 @@ export function DocumentDetails({ document }: { document: LibraryDocument }): Re
     <View style={styles.details}>
       <DocumentThumbnail document={document} width={48} />
       <View style={styles.text}>
-        <AppText role="heading" variant="strong" numberOfLines={3}>
+        <AppText role="heading" variant="strong" align="left" numberOfLines={3}>
           {document.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
