@@ -61,6 +61,7 @@ export function PageCanvas({
     return [{ translateX: x }, { translateY: y }, { scale }];
   });
   const pageRectangle = { x: 0, y: 0, ...pageSize };
+  const clip = { rect: pageRectangle, rx: radii.page, ry: radii.page };
   const geometry = { pageSize, viewport };
 
   return (
@@ -73,18 +74,20 @@ export function PageCanvas({
           style={StyleSheet.absoluteFill}
         >
           <Canvas style={canvasSize}>
-            <Group
-              transform={transform}
-              clip={{ rect: pageRectangle, rx: radii.page, ry: radii.page }}
-            >
+            <Group transform={transform} clip={clip}>
               <Image image={image} rect={pageRectangle} fit="fill" sampling={IMAGE_SAMPLING} />
               <Picture picture={picture} />
-              <ActiveStroke points={activePoints} settings={settings} {...geometry} />
               {annotations
                 .filter(({ kind }) => kind === 'note')
                 .map((note) => (
                   <NoteMarker key={note.id} note={note} {...geometry} />
                 ))}
+            </Group>
+          </Canvas>
+          {/* Skia redraws a whole canvas on any change, so the moving stroke has its own. */}
+          <Canvas style={{ ...canvasSize, position: 'absolute' }}>
+            <Group transform={transform} clip={clip}>
+              <ActiveStroke points={activePoints} settings={settings} {...geometry} />
             </Group>
           </Canvas>
         </View>
