@@ -25,7 +25,7 @@ export function StartupErrorScreen({
     <Screen isFullWidth>
       <ErrorState
         icon={HardDrive}
-        title="Couldn’t open your library"
+        title="Couldn’t open your Library"
         message={`${advice} Nothing has been deleted.`}
         actions={<Button label="Retry" icon={RotateCw} isLoading={isRetrying} onPress={onRetry} />}
       />

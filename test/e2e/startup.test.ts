@@ -4,7 +4,7 @@ test('a database that cannot be opened offers Retry and loses nothing', async ({
   await app.seedDocument({ title: 'Receipt', pageCount: 1 });
   await page.route('**/api/*', (route) => route.abort());
   await app.launch();
-  await expect(page.getByRole('heading', { name: 'Couldn’t open your library' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Couldn’t open your Library' })).toBeVisible();
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
