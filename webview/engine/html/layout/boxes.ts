@@ -146,6 +146,12 @@ export function setStyle({ element }: Pick<Box, 'element'>, declarations: Declar
   }
 }
 
+/** Changes the zoom of `box` from `currentZoom` by the factor `scale`. */
+export function scaleZoom(box: Box, currentZoom: number, scale: number): void {
+  setStyle(box, { zoom: String(currentZoom * scale) });
+  if (HAS_LEGACY_ZOOM) listBoxes(box).forEach((part) => (part.rectScale *= scale));
+}
+
 /** Computes the style of every item before it sets any, because a read after a write forces a layout. */
 export function updateStyles(
   boxes: Box[],

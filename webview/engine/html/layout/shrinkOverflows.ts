@@ -3,6 +3,7 @@ import {
   isRootOrBody,
   listAncestry,
   listBoxes,
+  scaleZoom,
   setStyle,
   updateStyles,
   type Box,
@@ -88,8 +89,8 @@ export function zoomOverflows(overflows: Overflow[]): void {
     zoom: Number(box.style.zoom) || 1,
   }));
   for (const { box, scale, widthPx, zoom } of shrinks) {
+    scaleZoom(box, zoom, scale);
     setStyle(box, {
-      zoom: String(zoom * scale),
       'box-sizing': 'border-box',
       width: `${widthPx / zoom / SAFETY_FACTOR}px`,
       'max-width': 'none',

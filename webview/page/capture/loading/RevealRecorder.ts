@@ -79,7 +79,9 @@ export class RevealRecorder {
     }
     // What was in view at first has been hidden by the scrolling.
     for (const element of this.initialElements) {
-      if (this.candidates.has(element) || !element.isConnected || !isConcealed(element)) continue;
+      const wasShown = (this.candidates.get(element)?.bestScore ?? 1) >= MAX_HIDDEN_SCORE;
+      if (!wasShown || styles.has(element) || !element.isConnected || !isConcealed(element))
+        continue;
       const isInFlow = getComputedStyle(element).position !== 'absolute';
       const isFaded = getRevealScore(getComputedStyle(element)) < MAX_HIDDEN_SCORE;
       if (isInFlow && isFaded && !isStacked(element)) styles.set(element, FULLY_REVEALED_STYLE);
