@@ -55,6 +55,14 @@ module.exports = defineConfig([
       // A Playwright fixture must destructure its first parameter.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // tsc reports the same faults without parsing every imported package.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { layoutSchema } from '@/domain/layoutSchema';
 
+import type { BatchJobHandler } from './batchJob';
 import { openChromiumPreview } from '../node/chromiumPreview';
 import { convertSource } from '../node/convertSource';
-import type { BatchJobHandler } from './batchJob';
 
 const convertJobSchema = z.object({
   source: z.string(),

@@ -1,9 +1,9 @@
 // Runs the jobs of a JSON file without the screens, and prints one JSON line for each.
 import { readFileSync } from 'node:fs';
 
+import { batchJobSchema, runBatchJob } from './runBatchJob';
 import { launchChromium } from '../node/chromium';
 import { openHeadlessApp } from '../node/headlessApp';
-import { batchJobSchema, runBatchJob } from './runBatchJob';
 
 async function runBatch(jobsPath: string | undefined): Promise<void> {
   if (!jobsPath) throw new Error('Usage: npm run --silent batch -- <jobs.json>');

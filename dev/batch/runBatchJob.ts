@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { getUserMessage } from '@/domain/errors';
 
-import type { HeadlessApp } from '../node/headlessApp';
 import type { BatchJobHandler } from './batchJob';
 import { runConvertJob } from './convertJob';
 import { TOOL_JOB_HANDLERS } from './toolJobs';
+import type { HeadlessApp } from '../node/headlessApp';
 
 const JOB_HANDLERS: Record<string, BatchJobHandler> = {
   convert: runConvertJob,

@@ -5,8 +5,8 @@ import { isHttpsUrl } from '@/domain/url';
 import { LOAD_TIMEOUT_MS, type PageSource } from '@/services/conversion/loadSource';
 import { PageClient } from '@/services/conversion/PageClient';
 
-import pageScript from '../../generated/page-script';
 import { openChromiumWebView } from './chromiumWebView';
+import pageScript from '../../generated/page-script';
 
 const NETWORK_ERROR_CODES: [RegExp, ErrorCode][] = [
   [/ERR_INTERNET_DISCONNECTED/, 'offline'],

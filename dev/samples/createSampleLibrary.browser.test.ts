@@ -1,8 +1,8 @@
 import { openStorage } from '@/storage/openStorage';
 import { expect, test } from '@test/support/engineTest';
 
-import { SimulatedDevice } from '../server/SimulatedDevice';
 import { createSampleLibrary } from './createSampleLibrary';
+import { SimulatedDevice } from '../server/SimulatedDevice';
 
 test('converts every sample into a library document', async ({ headlessApp }) => {
   test.slow();

@@ -15,12 +15,6 @@ import { openServices, type Services } from '@/services/Services';
 import { protectDocument } from '@/services/tools/protectDocument';
 import { createDocumentInput } from '@/services/tools/toolInput';
 
-import { openChromiumPreview, type ChromiumPreview } from '../node/chromiumPreview';
-import { convertSource, runConversionJob } from '../node/convertSource';
-import type { HeadlessApp } from '../node/headlessApp';
-import type { SimulatedDevice } from '../server/SimulatedDevice';
-import { fetchFixture } from '../sites/fixtureSites';
-import { FIXTURE_URLS } from '../sites/fixtureUrls';
 import {
   SAMPLE_DOCUMENTS,
   SAMPLE_FOLDER_NAMES,
@@ -28,6 +22,12 @@ import {
   SAMPLE_PASSWORD,
   type SampleDocument,
 } from './sampleDocuments';
+import { openChromiumPreview, type ChromiumPreview } from '../node/chromiumPreview';
+import { convertSource, runConversionJob } from '../node/convertSource';
+import type { HeadlessApp } from '../node/headlessApp';
+import type { SimulatedDevice } from '../server/SimulatedDevice';
+import { fetchFixture } from '../sites/fixtureSites';
+import { FIXTURE_URLS } from '../sites/fixtureUrls';
 
 const FAILED_JOB_AGE_HOURS = 26;
 

@@ -6,8 +6,8 @@ import { pathToFileURL } from 'node:url';
 
 import type { DeviceApis, IncomingShare, Printer } from '@/adapters/deviceApis';
 
-import { createNodeDeviceApis } from '../node/nodeDeviceApis';
 import { SimulatedNetwork } from './SimulatedNetwork';
+import { createNodeDeviceApis } from '../node/nodeDeviceApis';
 
 export type ExportTarget = 'shareSheet' | 'printDialog';
 

@@ -2,9 +2,9 @@ import { writeFile } from 'node:fs/promises';
 
 import type { DownloadRequest, Network, ResponseMetadata } from '@/adapters/deviceApis';
 
+import { createNetworkError } from './networkErrors';
 import { nodeNetwork } from '../node/nodeNetwork';
 import { fetchFixture, isFixtureUrl } from '../sites/fixtureSites';
-import { createNetworkError } from './networkErrors';
 
 /** The fixture sites in front of the real network, with an airplane mode. */
 export class SimulatedNetwork implements Network {

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { FIXTURE_URLS } from '../sites/fixtureUrls';
 import { SimulatedDevice } from './SimulatedDevice';
 import { startStandInServer, type StandInServer } from './startStandInServer';
+import { FIXTURE_URLS } from '../sites/fixtureUrls';
 
 const APP_HEADERS = { host: 'localhost', 'sec-fetch-site': 'same-origin' };
 

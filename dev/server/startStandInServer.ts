@@ -11,8 +11,8 @@ import { PROJECT_DIRECTORY } from '../expoCli';
 import { createBundleRoutes, forwardMetroSockets, type BundleSource } from './appBundle';
 import { FrameRegistry } from './FrameRegistry';
 import { serveFrameScript } from './frameScripts';
-import { createServerApi, type ServerApi } from './serverApi';
 import { serveFrameRequest } from './serveFrameRequest';
+import { createServerApi, type ServerApi } from './serverApi';
 import type { SimulatedDevice } from './SimulatedDevice';
 import { createStorageRoutes, STORAGE_PATH } from './storageRoutes';
 

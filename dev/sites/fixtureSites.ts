@@ -6,9 +6,9 @@ import path from 'node:path';
 
 import { getMimeType } from 'hono/utils/mime';
 
-import { createNetworkError } from '../server/networkErrors';
 import { createTideTablePdf } from './createTideTablePdf';
 import { FIXTURE_URLS } from './fixtureUrls';
+import { createNetworkError } from '../server/networkErrors';
 
 const NOT_FOUND_HTML = '<!doctype html><title>Not found</title><h1>Page not found</h1>';
 

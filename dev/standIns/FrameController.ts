@@ -1,7 +1,7 @@
 import type { WebViewHandle, WebViewProps } from '@/adapters/views';
 
-import { FRAME_NAME_PREFIX, type FrameEvent } from '../frames/frameProtocol';
 import { callServer } from './callServer';
+import { FRAME_NAME_PREFIX, type FrameEvent } from '../frames/frameProtocol';
 
 const PROGRESS_FRACTIONS = { start: 0.1, commit: 0.3, interactive: 0.7, load: 1 };
 

@@ -1,7 +1,8 @@
 import { PAPER_SIZES_MM, type LayoutSettings, type Margins, type SizeMm } from './layout';
 
-const MM_PER_INCH = 25.4;
-export const POINTS_PER_MM = 72 / MM_PER_INCH;
+export const MM_PER_INCH = 25.4;
+export const POINTS_PER_INCH = 72;
+export const POINTS_PER_MM = POINTS_PER_INCH / MM_PER_INCH;
 export const CSS_PIXELS_PER_MM = 96 / MM_PER_INCH;
 
 /** The smallest margin that holds a header or footer line clear of the content. */

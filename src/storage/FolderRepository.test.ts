@@ -1,7 +1,6 @@
+import type { Services } from '@/services/Services';
 import { openTestServices } from '@test/support/nodeServices';
 import { addDocument, searchTitles } from '@test/support/storageFixtures';
-
-import type { Services } from '@/services/Services';
 
 let services: Services;
 

@@ -1,8 +1,7 @@
-import { openTestServices } from '@test/support/nodeServices';
-import { addDocument, addJob } from '@test/support/storageFixtures';
-
 import type { ConversionJob } from '@/domain/conversionJob';
 import { DEFAULT_LAYOUT } from '@/domain/layout';
+import { openTestServices } from '@test/support/nodeServices';
+import { addDocument, addJob } from '@test/support/storageFixtures';
 
 it('updates only the given fields', async () => {
   const services = await openTestServices();

@@ -1,8 +1,7 @@
-import { openTestServices } from '@test/support/nodeServices';
-import { addDocument } from '@test/support/storageFixtures';
-
 import type { Label } from '@/domain/library';
 import type { Services } from '@/services/Services';
+import { openTestServices } from '@test/support/nodeServices';
+import { addDocument } from '@test/support/storageFixtures';
 
 let services: Services;
 let label: Label;

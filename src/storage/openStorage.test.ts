@@ -1,8 +1,7 @@
-import { createTestDeviceApis } from '@test/support/nodeServices';
-import { addDocument, listFileUris } from '@test/support/storageFixtures';
-
 import type { DeviceApis } from '@/adapters/deviceApis';
 import { openServices } from '@/services/Services';
+import { createTestDeviceApis } from '@test/support/nodeServices';
+import { addDocument, listFileUris } from '@test/support/storageFixtures';
 
 import { openStorage } from './openStorage';
 

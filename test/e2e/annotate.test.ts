@@ -1,27 +1,20 @@
 import type { Page } from '@playwright/test';
-import type { AppDriver } from '@test/support/AppDriver';
-import { expect, test } from '@test/support/appTest';
-import { readPdf } from '@test/support/readPdf';
-import { readPixel } from '@test/support/readPixel';
 
 import { INK_COLORS } from '@/domain/annotation';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import type { AppDriver } from '@test/support/AppDriver';
+import { expect, test } from '@test/support/appTest';
+import { getDocumentRow, launchLibrary } from '@test/support/librarySteps';
+import { getButton, getCenter } from '@test/support/locators';
+import { readPdf } from '@test/support/readPdf';
+import { readPixel } from '@test/support/readPixel';
 
 function getCanvas(page: Page) {
   return page.getByRole('img', { name: /^Page with/ });
 }
 
-/** The page is centred, so this is also the centre of the page. */
-async function getCanvasCenter(page: Page) {
-  const box = (await getCanvas(page).boundingBox())!;
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
+/** The centre of the canvas is also the centre of the page. */
 async function dragThroughCenter(page: Page) {
-  const { x, y } = await getCanvasCenter(page);
+  const { x, y } = await getCenter(getCanvas(page));
   await page.mouse.move(x - 60, y);
   await page.mouse.down();
   await page.mouse.move(x + 60, y, { steps: 4 });
@@ -36,9 +29,8 @@ async function saveVersion(app: AppDriver) {
 
 test.beforeEach(async ({ app, page }) => {
   await app.seedDocument({ title: 'Survey', pageCount: 2 });
-  await app.launch();
-  await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('button', { name: /^Survey,/ }).click();
+  await launchLibrary(app);
+  await getDocumentRow(page, 'Survey').click();
   await getButton(page, 'Annotate').click();
 });
 
@@ -87,7 +79,7 @@ test('erases an annotation of an earlier version', async ({ app, page }) => {
 });
 
 test('draws at the right position after two fingers zoom', async ({ app, page }) => {
-  const { x, y } = await getCanvasCenter(page);
+  const { x, y } = await getCenter(getCanvas(page));
   const session = await page.context().newCDPSession(page);
   for (const [type, radius] of [
     ['touchStart', 20],

@@ -2,14 +2,9 @@ import { unzipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 
 import { expect, test } from '@test/support/appTest';
+import { getButton, getTextbox } from '@test/support/locators';
 import { readPdf } from '@test/support/readPdf';
-import {
-  chooseDocuments,
-  getButton,
-  getTextbox,
-  openChooser,
-  openTool,
-} from '@test/support/toolSteps';
+import { chooseDocuments, openChooser, openTool } from '@test/support/toolSteps';
 
 /** The offset of the width in a PNG's IHDR chunk. */
 const PNG_WIDTH_OFFSET = 16;

@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '@test/support/appTest';
+import { getButton, getCenter, getTextbox } from '@test/support/locators';
 import { readPdf } from '@test/support/readPdf';
-import {
-  getButton,
-  getCenter,
-  getTextbox,
-  openTool,
-  readOpenedDocument,
-  readTitles,
-} from '@test/support/toolSteps';
+import { openTool, readOpenedDocument, readTitles } from '@test/support/toolSteps';
 
 function getPageCell(page: Page, pageNumber: number) {
   return page.getByRole('button', { name: `Page ${pageNumber}, position` });

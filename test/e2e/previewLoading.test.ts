@@ -1,5 +1,6 @@
 import { expect, FIXTURE_URLS, test } from '@test/support/appTest';
-import { convertPreview, getButton, previewUrl } from '@test/support/previewSteps';
+import { getButton } from '@test/support/locators';
+import { convertPreview, previewUrl } from '@test/support/previewSteps';
 
 const ARTICLE_TITLE = 'How salt marshes hold back the sea';
 const OFFLINE_MESSAGE = 'No connection. Import a file or use the editor.';

@@ -1,6 +1,7 @@
-import { expect, FIXTURE_URLS, test } from '@test/support/appTest';
 import type { AppDriver } from '@test/support/AppDriver';
-import { chooseMode, convertPreview, getButton, previewUrl } from '@test/support/previewSteps';
+import { expect, FIXTURE_URLS, test } from '@test/support/appTest';
+import { getButton } from '@test/support/locators';
+import { chooseMode, convertPreview, previewUrl } from '@test/support/previewSteps';
 
 const SIDEBAR_CHIP = 'Remove Hidden: Sidebar · Most read';
 

@@ -1,12 +1,7 @@
 import { expect, test } from '@test/support/appTest';
+import { getButton, getTextbox } from '@test/support/locators';
 import { readPdf } from '@test/support/readPdf';
-import {
-  getButton,
-  getTextbox,
-  readOpenedDocument,
-  readTitles,
-  submitPassword,
-} from '@test/support/toolSteps';
+import { readOpenedDocument, readTitles, submitPassword } from '@test/support/toolSteps';
 
 test.beforeEach(async ({ app, page }) => {
   await app.seedDocument({ title: 'Lease' });

@@ -1,5 +1,7 @@
 import { rm } from 'node:fs/promises';
 
+import { PDFDocument, PDFString } from 'pdf-lib';
+
 import type { AppDriver } from '@test/support/AppDriver';
 import { expect, test } from '@test/support/appTest';
 import {
@@ -9,7 +11,6 @@ import {
   pressSheetButton,
   submitSheetText,
 } from '@test/support/librarySteps';
-import { PDFDocument, PDFString } from 'pdf-lib';
 
 async function launchViewer(app: AppDriver, title: string) {
   await launchLibrary(app);

@@ -8,11 +8,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { DatabaseDriver, IncomingShare, Printer } from '@/adapters/deviceApis';
 import { openStorage, type Storage } from '@/storage/openStorage';
 
+import { seedDocument, type DocumentSeed } from './seedDocument';
 import type { BundleSource } from '../../dev/server/appBundle';
 import { SimulatedDevice, type ExportTarget } from '../../dev/server/SimulatedDevice';
 import { startStandInServer, type StandInServer } from '../../dev/server/startStandInServer';
 import { STORAGE_PATH } from '../../dev/server/storageRoutes';
-import { seedDocument, type DocumentSeed } from './seedDocument';
 
 const METRO_URL = String(process.env.METRO_URL ?? '');
 

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
-import { buildStaticBundle } from '../../dev/server/appBundle';
 import { BUNDLE_SOURCE } from './AppDriver';
+import { buildStaticBundle } from '../../dev/server/appBundle';
 
 const BUILD_TIMEOUT_MS = 6 * 60_000;
 

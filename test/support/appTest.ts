@@ -4,9 +4,9 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import type { Printer } from '@/adapters/deviceApis';
 
+import { AppDriver } from './AppDriver';
 import { createChromiumPrinter } from '../../dev/node/chromiumPrinter';
 import { PHONE_SCREEN } from '../../dev/node/chromiumWebView';
-import { AppDriver } from './AppDriver';
 
 /**
  * Playwright's `test` with `app`: a fresh install on a simulated phone of its own, which the test

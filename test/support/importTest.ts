@@ -1,6 +1,6 @@
+import type { ConversionJob } from '@/domain/conversionJob';
 import { loadSource, type PageSource } from '@/services/conversion/loadSource';
 import { importFile, type ImportResult } from '@/services/import/importFile';
-import type { ConversionJob } from '@/domain/conversionJob';
 
 import { test as engineTest } from './engineTest';
 

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
+import { getButton } from './locators';
 import { readPdf } from './readPdf';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Starts on the Convert tab. */
 export async function previewUrl(page: Page, url: string) {

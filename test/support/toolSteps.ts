@@ -1,21 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { aesCipher } from '../../webview/engine/pdf/cipher/aesCipher';
 import type { AppDriver } from './AppDriver';
+import { getButton, getTextbox } from './locators';
 import { readPdf } from './readPdf';
-import { createSamplePdf } from './samplePdfs';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export async function createEncryptedPdf(name: string, pageCount: number, password: string) {
-  return aesCipher.encrypt(await createSamplePdf(name, pageCount), { password, restrictions: [] });
-}
 
 /** Launches the app and opens the sheet in which the tool's inputs are chosen. */
 export async function openChooser(app: AppDriver, toolTitle: string) {
@@ -47,11 +34,6 @@ export async function chooseDocuments(page: Page, titles: string[]) {
 export async function submitPassword(page: Page, password: string) {
   await getTextbox(page, 'Password').fill(password);
   await getTextbox(page, 'Password').press('Enter');
-}
-
-export async function getCenter(locator: Locator) {
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Waits for the Viewer to open the document called `title`, and reads its stored file. */

@@ -1,5 +1,5 @@
-import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { fetch } from 'expo/fetch';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import { nativeFileCalls } from '@test/phone/expoFileSystemMock';
 

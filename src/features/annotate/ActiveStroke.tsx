@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { HIGHLIGHT_OPACITY, INK_COLORS, type PagePoint } from '@/domain/annotation';
+import type { Size } from '@/domain/geometry';
 
 import { ERASER_RADIUS } from './hitTest';
 import { formatPageStrokePath } from './recordAnnotations';
 import { HIGHLIGHTER_WIDTH } from './snapHighlight';
 import type { ToolSettings } from './toolStore';
-import type { Size, Viewport } from './viewport';
+import type { Viewport } from './viewport';
 
 const ERASER_OPACITY = 0.12;
 

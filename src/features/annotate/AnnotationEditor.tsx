@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { getUserMessage } from '@/domain/errors';
+import type { Size } from '@/domain/geometry';
 import type { LibraryDocument } from '@/domain/library';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { saveAnnotationDraft, type AnnotationDraft } from '@/services/annotations/annotationDraft';
@@ -24,7 +25,6 @@ import { createHistory, reduceHistory } from './annotationHistory';
 import { AnnotationToolbar } from './AnnotationToolbar';
 import { PageEditor } from './PageEditor';
 import { PageNavigator } from './PageNavigator';
-import type { Size } from './viewport';
 
 interface AnnotationEditorProps {
   draft: AnnotationDraft;

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { getNoteCenter, type Annotation } from '@/domain/annotation';
+import type { Size } from '@/domain/geometry';
 import { NOTE_MARKER } from '@/domain/noteMarker';
 
-import type { Size, Viewport } from './viewport';
+import type { Viewport } from './viewport';
 
 interface NoteMarkerProps {
   note: Annotation;

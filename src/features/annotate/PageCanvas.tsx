@@ -15,6 +15,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { PageImage } from '@/bridge/engine/pdfOperations';
 import type { Annotation } from '@/domain/annotation';
 import { formatCount } from '@/domain/formatCount';
+import type { Size } from '@/domain/geometry';
 import { radii } from '@/theme/metrics';
 
 import { ActiveStroke } from './ActiveStroke';
@@ -23,7 +24,6 @@ import { NoteMarker } from './NoteMarker';
 import { recordAnnotations } from './recordAnnotations';
 import { useToolStore } from './toolStore';
 import { useCanvasGesture, type StrokeHandlers } from './useCanvasGesture';
-import type { Size } from './viewport';
 
 // The image has enough pixels for zooming, so at rest it is reduced several times.
 const IMAGE_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };

@@ -3,15 +3,15 @@ import { useMemo, type Dispatch, type ReactNode } from 'react';
 
 import { TextPromptSheet } from '@/components/TextPromptSheet';
 import { MAX_NOTE_LENGTH } from '@/domain/annotation';
+import type { Size } from '@/domain/geometry';
 import { useServices } from '@/runtime/RuntimeProvider';
 import { toPdfSource, type ToolInput } from '@/services/tools/toolInput';
 
-import { usePageImage } from '../tools/pages/usePageImage';
 import type { AnnotationHistory, HistoryAction } from './annotationHistory';
 import { LoadState } from './LoadState';
 import { PageCanvas } from './PageCanvas';
 import { usePageEditing } from './usePageEditing';
-import type { Size } from './viewport';
+import { usePageImage } from '../tools/pages/usePageImage';
 
 /** In points: the page stays sharp up to about two and a half times a phone's width. */
 const PAGE_IMAGE_WIDTH = 1000;

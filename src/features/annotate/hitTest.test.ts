@@ -1,6 +1,5 @@
-import { createAnnotation } from '@test/support/createAnnotation';
-
 import type { PagePoint } from '@/domain/annotation';
+import { createAnnotation } from '@test/support/createAnnotation';
 
 import { findTouchedAnnotations } from './hitTest';
 

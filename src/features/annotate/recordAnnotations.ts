@@ -18,9 +18,8 @@ import {
   type Annotation,
   type PagePoint,
 } from '@/domain/annotation';
+import type { Size } from '@/domain/geometry';
 import { formatStrokePath } from '@/domain/strokePath';
-
-import type { Size } from './viewport';
 
 // Adding one stroke to a full page must not compute the paths of all the others again.
 const strokePathCache = new WeakMap<Annotation, SkPath | null>();

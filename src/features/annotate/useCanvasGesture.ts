@@ -4,11 +4,11 @@ import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { PagePoint } from '@/domain/annotation';
+import type { Point } from '@/domain/geometry';
 
 import {
   applyPinch,
   getFitViewport,
-  type ScreenPoint,
   type TouchPair,
   type Viewport,
   type ViewportBounds,
@@ -43,7 +43,7 @@ export function useCanvasGesture(
 ): CanvasGesture {
   const viewport = useSharedValue(getFitViewport(bounds));
   const activePoints = useSharedValue<PagePoint[]>([]);
-  const lastSample = useSharedValue<ScreenPoint | null>(null);
+  const lastSample = useSharedValue<Point | null>(null);
   const lastTouchPair = useSharedValue<TouchPair | null>(null);
 
   const [finishedStroke, setFinishedStroke] = useState<Stroke | null>(null);
@@ -74,7 +74,7 @@ export function useCanvasGesture(
     lastTouchPair.set(null);
   };
 
-  const extendStroke = ({ x, y }: ScreenPoint): void => {
+  const extendStroke = ({ x, y }: Point): void => {
     'worklet';
     const screenUnit = getScreenUnit();
     const point: PagePoint = [

@@ -1,19 +1,8 @@
-import { clamp } from 'react-native-reanimated';
-
+import { clampValue, type Point, type Size } from '@/domain/geometry';
 import { spacing } from '@/theme/metrics';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
-
 /** The screen position of the page's top left corner, and the screen points per PDF point. */
-export interface Viewport extends ScreenPoint {
+export interface Viewport extends Point {
   scale: number;
 }
 
@@ -24,7 +13,7 @@ export interface ViewportBounds {
   pageSize: Size;
 }
 
-export type TouchPair = [ScreenPoint, ScreenPoint];
+export type TouchPair = [Point, Point];
 
 const GUTTER = spacing.md;
 const MAX_ZOOM = 6;
@@ -41,7 +30,9 @@ function getFitScale({ canvasSize, pageSize }: ViewportBounds): number {
 function clampOffset(offset: number, pageLength: number, canvasLength: number): number {
   'worklet';
   const minOffset = canvasLength - GUTTER - pageLength;
-  return minOffset >= GUTTER ? (canvasLength - pageLength) / 2 : clamp(offset, minOffset, GUTTER);
+  return minOffset >= GUTTER
+    ? (canvasLength - pageLength) / 2
+    : clampValue(offset, minOffset, GUTTER);
 }
 
 function clampViewport(
@@ -60,7 +51,7 @@ export function getFitViewport(bounds: ViewportBounds): Viewport {
   return clampViewport({ x: 0, y: 0, scale: getFitScale(bounds) }, bounds);
 }
 
-function measureTouchPair([first, second]: TouchPair): ScreenPoint & { distance: number } {
+function measureTouchPair([first, second]: TouchPair): Point & { distance: number } {
   'worklet';
   return {
     x: (first.x + second.x) / 2,
@@ -81,7 +72,7 @@ export function applyPinch(
   const current = measureTouchPair(touches);
   const fitScale = getFitScale(bounds);
   const requestedScale = (viewport.scale * current.distance) / previous.distance;
-  const scale = clamp(requestedScale, fitScale, fitScale * MAX_ZOOM);
+  const scale = clampValue(requestedScale, fitScale, fitScale * MAX_ZOOM);
   const ratio = scale / viewport.scale;
   const x = current.x - (previous.x - viewport.x) * ratio;
   const y = current.y - (previous.y - viewport.y) * ratio;

@@ -21,7 +21,7 @@ interface JobPreviewProps extends Pick<PreviewScreenProps, 'navigation'> {
 }
 
 function JobPreview({ job, navigation }: JobPreviewProps): ReactNode {
-  const { source, error, fraction, retry } = useJobSource(job);
+  const { source, error, fraction, retryLoad } = useJobSource(job);
   const [mode, setMode] = useState(job.mode);
   const closePreview = (): void => navigation.goBack();
 
@@ -36,7 +36,7 @@ function JobPreview({ job, navigation }: JobPreviewProps): ReactNode {
         source={source}
         mode={mode}
         onModeChange={setMode}
-        onRetry={retry}
+        onRetry={retryLoad}
         onClose={closePreview}
       />
     );
@@ -55,7 +55,7 @@ function JobPreview({ job, navigation }: JobPreviewProps): ReactNode {
       }
     >
       {error ? (
-        <LoadFailureView job={job} error={error} onRetry={retry} />
+        <LoadFailureView job={job} error={error} onRetry={retryLoad} />
       ) : (
         <SourceLoadingView
           sourceType={job.sourceType}

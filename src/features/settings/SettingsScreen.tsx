@@ -26,11 +26,11 @@ import { useServices } from '@/runtime/RuntimeProvider';
 import { useSettings } from '@/runtime/useSettings';
 import { spacing } from '@/theme/metrics';
 
-import appConfig from '../../../app.json';
 import { ClearHistorySheet } from './ClearHistorySheet';
 import { DefaultModeSheet } from './DefaultModeSheet';
 import { FileNamePatternSheet } from './FileNamePatternSheet';
 import { StorageUsageSummary } from './StorageUsageSummary';
+import appConfig from '../../../app.json';
 
 const APPEARANCE_OPTIONS: readonly SegmentOption<Settings['appearance']>[] = [
   { value: 'system', label: 'System', icon: SunMoon },

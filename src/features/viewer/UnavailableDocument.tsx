@@ -8,8 +8,8 @@ import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 import type { LibraryDocument } from '@/domain/library';
 
-import { DeleteDocumentsSheet } from '../library/actions/DeleteDocumentsSheet';
 import { ViewerHeader } from './ViewerHeader';
+import { DeleteDocumentsSheet } from '../library/actions/DeleteDocumentsSheet';
 
 const FAILURE_TEXTS = {
   missing: {

@@ -1,15 +1,15 @@
+import { degrees, PDFDocument, PDFHexString } from 'pdf-lib';
+
+import { INK_COLORS, type Annotation } from '@/domain/annotation';
 import { createAnnotation } from '@test/support/createAnnotation';
 import { expect, readUri, test as engineTest } from '@test/support/engineTest';
 import { readPdf } from '@test/support/readPdf';
 import { readPixel } from '@test/support/readPixel';
-import { degrees, PDFDocument, PDFHexString } from 'pdf-lib';
-
-import { INK_COLORS, type Annotation } from '@/domain/annotation';
 
 import type { Services } from '../Services';
+import { openAnnotationDraft, saveAnnotationDraft } from './annotationDraft';
 import { protectDocument } from '../tools/protectDocument';
 import { createDocumentInput, openPickedFile, type ToolInput } from '../tools/toolInput';
-import { openAnnotationDraft, saveAnnotationDraft } from './annotationDraft';
 
 const ink = createAnnotation({
   points: [

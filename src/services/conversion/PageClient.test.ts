@@ -1,6 +1,5 @@
-import { createFakeWebView } from '@test/support/fakeWebView';
-
 import type { PageHostApi } from '@/bridge/page/pageApi';
+import { createFakeWebView } from '@test/support/fakeWebView';
 
 import { PageClient } from './PageClient';
 

@@ -1,6 +1,5 @@
-import { openTestServices } from '@test/support/nodeServices';
-
 import { AppError } from '@/domain/errors';
+import { openTestServices } from '@test/support/nodeServices';
 
 import type { Services } from '../Services';
 import { createCodeJob } from './createJob';

@@ -1,6 +1,5 @@
-import { openTestServices } from '@test/support/nodeServices';
-
 import type { DownloadRequest, Network, ResponseMetadata } from '@/adapters/deviceApis';
+import { openTestServices } from '@test/support/nodeServices';
 
 import { createJob } from './createJob';
 import { loadSource } from './loadSource';

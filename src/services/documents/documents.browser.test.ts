@@ -1,9 +1,8 @@
+import type { LibraryDocument } from '@/domain/library';
 import { createEncryptedPdf } from '@test/support/createEncryptedPdf';
 import { test as engineTest, expect, readUri } from '@test/support/engineTest';
 import { readPdf } from '@test/support/readPdf';
 import { createSamplePdf } from '@test/support/samplePdfs';
-
-import type { LibraryDocument } from '@/domain/library';
 
 import { deleteDocuments } from './deleteDocuments';
 import { ensureThumbnail } from './ensureThumbnail';

@@ -1,7 +1,6 @@
+import { AppError } from '@/domain/errors';
 import { openTestServices } from '@test/support/nodeServices';
 import { addDocument } from '@test/support/storageFixtures';
-
-import { AppError } from '@/domain/errors';
 
 import { ensureThumbnail } from './ensureThumbnail';
 

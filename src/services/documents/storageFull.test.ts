@@ -1,3 +1,6 @@
+import type { DeviceApis } from '@/adapters/deviceApis';
+import { getUserMessage } from '@/domain/errors';
+import type { LibraryDocument } from '@/domain/library';
 import { createTestDeviceApis } from '@test/support/nodeServices';
 import {
   addDocument,
@@ -6,10 +9,6 @@ import {
   NOTE,
   searchTitles,
 } from '@test/support/storageFixtures';
-
-import type { DeviceApis } from '@/adapters/deviceApis';
-import { getUserMessage } from '@/domain/errors';
-import type { LibraryDocument } from '@/domain/library';
 
 import { openServices, type Services } from '../Services';
 import { saveDocument } from './saveDocument';

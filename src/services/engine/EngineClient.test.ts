@@ -1,7 +1,6 @@
+import type { EngineHostApi } from '@/bridge/engine/engineApi';
 import { createFakeWebView } from '@test/support/fakeWebView';
 import { createTestDeviceApis } from '@test/support/nodeServices';
-
-import type { EngineHostApi } from '@/bridge/engine/engineApi';
 
 import { EngineClient } from './EngineClient';
 

@@ -8,8 +8,8 @@ import { createZip } from '@test/support/createZip';
 import { readUri } from '@test/support/engineTest';
 import { expect, test } from '@test/support/importTest';
 
-import { loadSource } from '../conversion/loadSource';
 import { importFile } from './importFile';
+import { loadSource } from '../conversion/loadSource';
 
 /** Offsets in a ZIP central directory record. */
 const FLAGS_OFFSET = 8;

@@ -11,9 +11,9 @@ import type { EngineRequest } from '@/bridge/engine/engineApi';
 import type { PdfSummary } from '@/bridge/engine/pdfOperations';
 import { HIGHLIGHT_OPACITY, type Annotation } from '@/domain/annotation';
 
-import { loadPdf, savePdf } from '../pdf/editablePdf';
 import { ANNOTATION_NAME_PREFIX, ANNOTATION_SUBTYPES, parseHexColor } from './annotationFormat';
 import { HIGHLIGHT_STATE_NAME, SHAPE_FACTORIES } from './annotationShapes';
+import { loadPdf, savePdf } from '../pdf/editablePdf';
 
 // Multiply keeps the text under a highlight as dark as it was.
 const HIGHLIGHT_RESOURCES = {

@@ -25,8 +25,8 @@ import {
 import { NOTE_MARKER } from '@/domain/noteMarker';
 import { formatStrokePath } from '@/domain/strokePath';
 
-import { createRectangle, getPageRotation, toUserSpace, type UserPoint } from '../pdf/pageSpace';
 import { parseHexColor } from './annotationFormat';
+import { createRectangle, getPageRotation, toUserSpace, type UserPoint } from '../pdf/pageSpace';
 
 export const HIGHLIGHT_STATE_NAME = 'Highlight';
 

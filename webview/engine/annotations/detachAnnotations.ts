@@ -3,8 +3,8 @@ import { PDFName, type PDFObject, type PDFPage } from 'pdf-lib';
 import type { EngineRequest } from '@/bridge/engine/engineApi';
 import type { AnnotationContent } from '@/domain/annotation';
 
-import { loadPdf, savePdf } from '../pdf/editablePdf';
 import { parseAnnotation } from './parseAnnotation';
+import { loadPdf, savePdf } from '../pdf/editablePdf';
 
 function detachFromPage(page: PDFPage, pageIndex: number): AnnotationContent[] {
   const annotations: AnnotationContent[] = [];

@@ -11,8 +11,8 @@ import {
 
 import { getBoundingRectangle, type AnnotationContent, type PagePoint } from '@/domain/annotation';
 
-import { getPageRotation, toUserSpace } from '../pdf/pageSpace';
 import { ANNOTATION_NAME_PREFIX, ANNOTATION_SUBTYPES, formatHexColor } from './annotationFormat';
+import { getPageRotation, toUserSpace } from '../pdf/pageSpace';
 
 type Geometry = Pick<AnnotationContent, 'kind' | 'points' | 'strokeWidth'>;
 

@@ -1,7 +1,7 @@
 // Rewrites markup that Readability would discard or that is unreadable without the page's styles.
-import { DISPLAYED_WIDTH_ATTRIBUTE } from '../../dom/markers';
 import { readText } from './elementText';
 import { renameElement } from './renameElement';
+import { DISPLAYED_WIDTH_ATTRIBUTE } from '../../dom/markers';
 
 /** KaTeX, MathJax and MediaWiki draw a formula with CSS or an image, and supply hidden MathML. */
 const FORMULA_SELECTOR =

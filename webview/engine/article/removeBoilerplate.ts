@@ -1,6 +1,6 @@
-import { EMBED_LINK_ATTRIBUTE, HIDDEN_ATTRIBUTE, ORIGINAL_TAG_ATTRIBUTE } from '../../dom/markers';
 import { measureParagraphText, readText } from './elementText';
 import { renameElement } from './renameElement';
+import { EMBED_LINK_ATTRIBUTE, HIDDEN_ATTRIBUTE, ORIGINAL_TAG_ATTRIBUTE } from '../../dom/markers';
 
 const BOILERPLATE_SELECTOR = [
   'nav, aside, footer, header:not(article header, main header, section header), dialog',

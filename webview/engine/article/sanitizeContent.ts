@@ -1,8 +1,8 @@
 import DOMPurify from 'dompurify';
 
-import { INTRINSIC_WIDTH_ATTRIBUTE } from '../../dom/markers';
 import { readText } from './elementText';
 import { renameElement } from './renameElement';
+import { INTRINSIC_WIDTH_ATTRIBUTE } from '../../dom/markers';
 
 const FORBIDDEN_TAGS = [
   ...['style', 'template', 'dialog', 'marquee', 'font', 'center', 'nobr', 'big', 'map', 'area'],

@@ -17,8 +17,8 @@ import {
   POINTS_PER_MM,
 } from '@/domain/pageGeometry';
 
-import type { UserRectangle } from '../pdf/pageSpace';
 import { transformPageObjects, type PageTransform } from './transformPageObjects';
+import type { UserRectangle } from '../pdf/pageSpace';
 
 const SECONDARY_BOX_NAMES = ['CropBox', 'BleedBox', 'TrimBox', 'ArtBox'];
 

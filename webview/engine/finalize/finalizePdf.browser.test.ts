@@ -1,9 +1,8 @@
+import type { LayoutSettings } from '@/domain/layout';
+import { POINTS_PER_MM } from '@/domain/pageGeometry';
 import { expect, test } from '@test/support/engineTest';
 import { openPdf, readPdf } from '@test/support/readPdf';
 import { readPixel } from '@test/support/readPixel';
-
-import type { LayoutSettings } from '@/domain/layout';
-import { POINTS_PER_MM } from '@/domain/pageGeometry';
 
 const BODY = '<body style="margin: 0; font: 16px sans-serif">';
 const PAGE_BREAK = '<div style="break-after: page"></div>';

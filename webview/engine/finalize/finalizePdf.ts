@@ -3,10 +3,10 @@ import type { PDFDocument } from 'pdf-lib';
 import type { EngineRequest, EngineResult } from '@/bridge/engine/engineApi';
 import type { LayoutSettings } from '@/domain/layout';
 
-import { loadPdf, savePdf } from '../pdf/editablePdf';
 import { applyPaper } from './applyPaper';
 import { drawHeadersAndFooters } from './drawHeadersAndFooters';
 import { drawWatermark } from './drawWatermark';
+import { loadPdf, savePdf } from '../pdf/editablePdf';
 
 const APP_NAME = 'Pagefold';
 

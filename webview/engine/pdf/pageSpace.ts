@@ -2,8 +2,6 @@ import type { PDFPage } from 'pdf-lib';
 
 import type { PagePoint } from '@/domain/annotation';
 
-export const POINTS_PER_INCH = 72;
-
 /** A position in a page's default user space, where y increases upwards. */
 export interface UserPoint {
   x: number;

@@ -1,8 +1,8 @@
 import type { EngineRequest, EngineResult } from '@/bridge/engine/engineApi';
+import { POINTS_PER_INCH } from '@/domain/pageGeometry';
 
 import { writeFile } from '../files';
 import { decodeDataUri } from './canvas';
-import { POINTS_PER_INCH } from './pageSpace';
 import { drawPage } from './reader/drawPage';
 import { runWithReader } from './reader/runWithReader';
 

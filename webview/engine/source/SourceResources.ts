@@ -4,10 +4,10 @@ import { listAncestorDirectories } from '@/domain/archivePaths';
 import { AppError } from '@/domain/errors';
 import { decodeUrlPath, IMPORT_LIMITS } from '@/domain/importedFile';
 
-import type { Archive, ArchiveMember } from '../archive/openArchive';
-import type { TextResource } from '../html/resources/ResourceStore';
 import { decodeText } from './decodeText';
 import { createSourceUrl, isRemoteUrl, isSelfContained, resolveReference } from './references';
+import type { Archive, ArchiveMember } from '../archive/openArchive';
+import type { TextResource } from '../html/resources/ResourceStore';
 
 /**
  * Resolves a source's references against its archive, if it has one, and never anywhere else. The

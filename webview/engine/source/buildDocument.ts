@@ -1,4 +1,3 @@
-import type { TextResource } from '../html/resources/ResourceStore';
 import type { DocumentContext } from './DocumentContext';
 import { findElements, updateAttribute } from './elements';
 import { embedResources } from './embedResources';
@@ -7,6 +6,7 @@ import { prependOfflinePolicy } from './offlinePolicy';
 import { applyPrintStyles } from './printStyles';
 import { resolveReference } from './references';
 import type { SourceResources } from './SourceResources';
+import type { TextResource } from '../html/resources/ResourceStore';
 
 /** Also ends a cycle of frames. */
 const MAX_FRAME_DEPTH = 3;

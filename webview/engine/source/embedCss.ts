@@ -1,12 +1,12 @@
 import { Rule, type Declaration } from 'postcss';
 
+import type { DocumentContext } from './DocumentContext';
+import type { SourceResources } from './SourceResources';
 import { hasCssUrl, replaceCssUrls } from '../../dom/cssUrls';
 import { EMPTY_URL } from '../../dom/urls';
 import { parseStylesheet } from '../html/css/parseStylesheet';
 import { isRuleUsed } from '../html/css/ruleUsage';
 import type { TextResource } from '../html/resources/ResourceStore';
-import type { DocumentContext } from './DocumentContext';
-import type { SourceResources } from './SourceResources';
 
 /** Word and LibreOffice enclose a stylesheet in an HTML comment, which postcss reads as a selector. */
 const HTML_COMMENT_MARKER_PATTERN = /^\s*<!--|-->\s*$/g;

@@ -1,6 +1,6 @@
-import { getShadowRoot } from '../capture/monitor/hiddenState';
 import { adoptStyleSheet } from './adoptStyleSheet';
 import interceptionCss from './interceptTaps.inline.css';
+import { getShadowRoot } from '../capture/monitor/hiddenState';
 
 /** Hidden from the page's listeners; their default actions, scrolling and zooming, remain. */
 const GESTURE_EVENT_TYPES = [

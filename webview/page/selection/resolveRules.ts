@@ -1,7 +1,7 @@
 import type { SelectionRule } from '@/domain/conversionJob';
 
-import { listFlatAncestors } from '../../dom/elements';
 import { findRuleElements } from './ruleSelectors';
+import { listFlatAncestors } from '../../dom/elements';
 
 export interface ResolvedRules {
   hiddenElements: Set<Element>;

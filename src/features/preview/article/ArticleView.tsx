@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/runtime/RuntimeProvider';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { findNavigationError } from '../loading/navigationPolicy';
-import { ProgressLine } from '../loading/ProgressLine';
 import { ArticleSkeleton } from './ArticleSkeleton';
 import type { ArticlePreview } from './useArticlePreview';
+import { findNavigationError } from '../loading/navigationPolicy';
+import { ProgressLine } from '../loading/ProgressLine';
 
 /** Rendering reports no progress, so the line advances to this fraction and waits. */
 const RENDERING_FRACTION = 0.8;

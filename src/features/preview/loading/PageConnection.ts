@@ -3,9 +3,9 @@ import type { AppError } from '@/domain/errors';
 import { getSiteName, isHttpsUrl } from '@/domain/url';
 import { PageClient } from '@/services/conversion/PageClient';
 
-import pageScript from '../../../../generated/page-script';
 import { hasPdfExtension } from './navigationPolicy';
 import { PageLoader } from './PageLoader';
+import pageScript from '../../../../generated/page-script';
 
 /** What the app holds for one Preview web view, across its documents. */
 export class PageConnection {

@@ -19,7 +19,7 @@ interface JobSource {
   error: AppError | null;
   /** Undefined if the load reports no progress. */
   fraction: number | undefined;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Loads the job's source, and discards the job if the user leaves before it has ended. */
@@ -54,10 +54,10 @@ export function useJobSource(job: ConversionJob): JobSource {
     [navigation, services, job.id],
   );
 
-  function retry(): void {
+  function retryLoad(): void {
     setFraction(undefined);
     setAttemptCount((count) => count + 1);
   }
 
-  return { source, error: error && toAppError(error), fraction, retry };
+  return { source, error: error && toAppError(error), fraction, retryLoad };
 }

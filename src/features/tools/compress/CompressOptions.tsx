@@ -11,12 +11,12 @@ import { NOT_SMALLER_MESSAGE, type CompressionLevel } from '@/domain/compression
 import { compressDocument } from '@/services/tools/compressDocument';
 import { spacing } from '@/theme/metrics';
 
+import { CompressionLevelCard } from './CompressionLevelCard';
+import { formatSizeReduction } from './formatSizeReduction';
 import { STAYS_PROTECTED_MESSAGE } from '../flow/protectionMessages';
 import { ToolNavigationBar } from '../flow/ToolNavigationBar';
 import type { SingleInputOptionsProps } from '../flow/toolOperation';
 import { InputCard } from '../inputs/InputCard';
-import { CompressionLevelCard } from './CompressionLevelCard';
-import { formatSizeReduction } from './formatSizeReduction';
 
 const LEVELS: CompressionLevel[] = ['low', 'medium', 'high'];
 

@@ -6,9 +6,9 @@ import { formatCount } from '@/domain/formatCount';
 import type { ImageDpi } from '@/domain/layout';
 import { exportPng } from '@/services/tools/exportPng';
 
+import { ExportPagesScreen } from './ExportPagesScreen';
 import type { SingleInputOptionsProps } from '../flow/toolOperation';
 import type { PageSelection } from '../pages/PageSelectionScreen';
-import { ExportPagesScreen } from './ExportPagesScreen';
 
 const DPI_OPTIONS: SegmentOption<ImageDpi>[] = [
   { value: 72, label: '72 dpi' },

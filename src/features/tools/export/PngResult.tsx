@@ -8,10 +8,10 @@ import { AppText } from '@/components/AppText';
 import { InlineNotice } from '@/components/InlineNotice';
 import { PageImage } from '@/components/PageImage';
 import { formatCount } from '@/domain/formatCount';
+import { fitSize } from '@/domain/geometry';
 import type { ExportedImage, PngExport } from '@/services/tools/exportPng';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
 
-import { fitSize } from '../geometry';
 import { ExportResultScreen } from './ExportResultScreen';
 
 interface PngResultProps {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { formatCount } from '@/domain/formatCount';
 import { exportText } from '@/services/tools/exportText';
 
+import { ExportPagesScreen } from './ExportPagesScreen';
 import type { SingleInputOptionsProps } from '../flow/toolOperation';
 import type { PageSelection } from '../pages/PageSelectionScreen';
-import { ExportPagesScreen } from './ExportPagesScreen';
 
 export function TextOptions({ input, onChooseInput, onRun }: SingleInputOptionsProps): ReactNode {
   function exportPageText({ pageNumbers }: PageSelection): void {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ToolId } from '@/domain/routes';
 import { isInputLocked } from '@/services/tools/toolInput';
 
+import type { MultipleInputOptionsProps } from './toolOperation';
 import { CompressOptions } from '../compress/CompressOptions';
 import { PngOptions } from '../export/PngOptions';
 import { TextOptions } from '../export/TextOptions';
@@ -14,7 +15,6 @@ import { ProtectOptions } from '../protect/ProtectOptions';
 import { ReorderOptions } from '../reorder/ReorderOptions';
 import { RotateCropOptions } from '../rotateCrop/RotateCropOptions';
 import { SplitOptions } from '../split/SplitOptions';
-import type { MultipleInputOptionsProps } from './toolOperation';
 
 const SINGLE_INPUT_OPTIONS = {
   split: SplitOptions,

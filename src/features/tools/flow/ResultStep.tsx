@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import type { ScreenResult } from './useToolRun';
 import { NoTextResult } from '../export/NoTextResult';
 import { PngResult } from '../export/PngResult';
 import { TextResult } from '../export/TextResult';
 import { ZipResult } from '../export/ZipResult';
 import { ProtectResult } from '../protect/ProtectResult';
 import { SplitResult } from '../split/SplitResult';
-import type { ScreenResult } from './useToolRun';
 
 interface ResultStepProps {
   result: ScreenResult;

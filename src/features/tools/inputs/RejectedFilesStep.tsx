@@ -9,8 +9,8 @@ import { Screen } from '@/components/Screen';
 import { useBackHandler } from '@/components/useBackHandler';
 import { getUserMessage } from '@/domain/errors';
 
-import { ToolNavigationBar } from '../flow/ToolNavigationBar';
 import type { RejectedFile } from './openSelection';
+import { ToolNavigationBar } from '../flow/ToolNavigationBar';
 
 interface RejectedFilesStepProps {
   rejectedFiles: RejectedFile[];

@@ -17,12 +17,12 @@ import {
 import type { ToolInput } from '@/services/tools/toolInput';
 import { contentColumnStyle, MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
 
-import { ToolNavigationBar } from '../flow/ToolNavigationBar';
-import { InputCard } from '../inputs/InputCard';
 import { PageRangeField, type RangePreset } from './PageRangeField';
 import { PageThumbnail } from './PageThumbnail';
 import { togglePage } from './rangeText';
 import { useGridLayout } from './useGridLayout';
+import { ToolNavigationBar } from '../flow/ToolNavigationBar';
+import { InputCard } from '../inputs/InputCard';
 
 const GRID_SPACING = { preferredPageWidth: 58, columnGap: 16, rowGap: 16 };
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PageImage } from '@/components/PageImage';
 import { PageNumber } from '@/components/PageNumber';
+import { fitSize, rotateSize, type Size } from '@/domain/geometry';
 import type { ToolInput } from '@/services/tools/toolInput';
 
-import { fitSize, rotateSize, type Size } from '../geometry';
 import { usePageImage } from './usePageImage';
 
 interface PageThumbnailProps {

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Size } from '../geometry';
+import { clampValue, type Point, type Size } from '@/domain/geometry';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_COLUMN_COUNT = 5;
@@ -30,10 +30,12 @@ export function createGridLayout(
   aspectRatio = MIN_ASPECT_RATIO,
 ): GridLayout {
   const preferredColumnCount = Math.round((width + columnGap) / (preferredPageWidth + columnGap));
-  const columnCount = clamp(preferredColumnCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
+  const columnCount = clampValue(preferredColumnCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
   const columnPitch = (width + columnGap) / columnCount;
   const pageWidth = columnPitch - columnGap;
-  const pageHeight = Math.ceil(pageWidth / clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO));
+  const pageHeight = Math.ceil(
+    pageWidth / clampValue(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
+  );
   return {
     columnCount,
     pageSize: { width: pageWidth, height: pageHeight },
@@ -60,6 +62,6 @@ export function getCellIndex(
   point: Point,
 ): number {
   'worklet';
-  const columnIndex = clamp(Math.floor(point.x / columnPitch), 0, columnCount - 1);
+  const columnIndex = clampValue(Math.floor(point.x / columnPitch), 0, columnCount - 1);
   return Math.max(0, Math.floor(point.y / rowPitch)) * columnCount + columnIndex;
 }

@@ -14,10 +14,10 @@ import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/domain/password';
 import { protectDocument } from '@/services/tools/protectDocument';
 import { spacing } from '@/theme/metrics';
 
+import { getVisibleErrors, isPasswordFormValid, type PasswordFieldName } from './passwordForm';
 import { ToolNavigationBar } from '../flow/ToolNavigationBar';
 import type { SingleInputOptionsProps } from '../flow/toolOperation';
 import { InputCard } from '../inputs/InputCard';
-import { getVisibleErrors, isPasswordFormValid, type PasswordFieldName } from './passwordForm';
 
 export function ProtectOptions({
   input,

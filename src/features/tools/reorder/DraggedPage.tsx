@@ -5,14 +5,14 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 import { playLongPressHaptic, playSelectionHaptic } from '@/components/haptics';
 import { PageImage } from '@/components/PageImage';
 import { SelectionIndicator } from '@/components/SelectionIndicator';
+import { fitSize } from '@/domain/geometry';
 import type { ToolInput } from '@/services/tools/toolInput';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
-import { fitSize } from '../geometry';
+import type { DragState } from './usePageDrag';
 import { getCellOrigin, type GridLayout } from '../pages/gridLayout';
 import { usePageImage } from '../pages/usePageImage';
-import type { DragState } from './usePageDrag';
 
 const LIFTED_SCALE = 1.06;
 const LIFTED_TILT_DEGREES = 3;

@@ -8,16 +8,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampValue } from '@/domain/geometry';
 import type { ToolInput } from '@/services/tools/toolInput';
 import { spacing } from '@/theme/metrics';
 
-import { clamp } from '../geometry';
 import { getIndexAfterMove } from '../moveItem';
-import { getCellOrigin, getGridHeight } from '../pages/gridLayout';
-import { useGridLayout } from '../pages/useGridLayout';
 import { DraggedPage } from './DraggedPage';
 import { ReorderCell } from './ReorderCell';
 import { usePageDrag } from './usePageDrag';
+import { getCellOrigin, getGridHeight } from '../pages/gridLayout';
+import { useGridLayout } from '../pages/useGridLayout';
 
 const GRID_SPACING = { preferredPageWidth: 106, columnGap: 20, rowGap: 16 };
 
@@ -77,7 +77,11 @@ export function ReorderGrid({
 
   const scrollCellIntoView = useEffectEvent((index: number) => {
     const cellTop = gridTop + getCellOrigin(layout, index).y;
-    const y = clamp(scrollOffset.get(), cellTop + rowPitch - viewportHeight, cellTop - gridTop);
+    const y = clampValue(
+      scrollOffset.get(),
+      cellTop + rowPitch - viewportHeight,
+      cellTop - gridTop,
+    );
     // An animation over a longer distance would mount every row on the way.
     scrollViewRef.current?.scrollTo({
       y,

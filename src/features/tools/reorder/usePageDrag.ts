@@ -12,11 +12,11 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampValue, type Point } from '@/domain/geometry';
 import { durationsMs } from '@/theme/motion';
 
-import { clamp, type Point } from '../geometry';
-import { getCellIndex, getCellOrigin, type GridLayout } from '../pages/gridLayout';
 import { getAutoScrollVelocity } from './autoScroll';
+import { getCellIndex, getCellOrigin, type GridLayout } from '../pages/gridLayout';
 
 const LONG_PRESS_MS = 250;
 
@@ -127,7 +127,12 @@ export function usePageDrag({
       // A page that is picked up near an edge does not scroll until it moves towards that edge.
       if (velocity * translation.y > 0) {
         const distance = velocity * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
-        scrollTo(scrollViewRef, 0, clamp(scrollOffset.get() + distance, 0, maxScrollOffset), false);
+        scrollTo(
+          scrollViewRef,
+          0,
+          clampValue(scrollOffset.get() + distance, 0, maxScrollOffset),
+          false,
+        );
       }
 
       const cellIndex = getCellIndex(layout, {

@@ -4,14 +4,14 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { Button } from '@/components/Button';
 import { StatusMessage } from '@/components/StatusMessage';
 import { getUserMessage } from '@/domain/errors';
+import type { Size } from '@/domain/geometry';
 import type { ToolInput } from '@/services/tools/toolInput';
 import { useTheme } from '@/theme/useTheme';
 
-import type { Size } from '../geometry';
-import { usePageImage } from '../pages/usePageImage';
 import { CropEditor } from './CropEditor';
 import type { CropRect } from './cropGeometry';
 import type { PageTransform } from './pageTransform';
+import { usePageImage } from '../pages/usePageImage';
 
 interface CropCanvasProps {
   input: ToolInput;

@@ -5,10 +5,10 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { PageImage as RenderedPage } from '@/bridge/engine/pdfOperations';
 import { FadeInView } from '@/components/FadeInView';
 import { PageImage } from '@/components/PageImage';
+import { fitSize, rotateSize, type Size } from '@/domain/geometry';
 import { POINTS_PER_MM } from '@/domain/pageGeometry';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
-import { fitSize, rotateSize, type Size } from '../geometry';
 import { CropFrame } from './CropFrame';
 import type { CropRect } from './cropGeometry';
 import { CROP_HANDLES, CropHandle } from './CropHandle';

@@ -3,10 +3,10 @@ import { View, type AccessibilityProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Point } from '@/domain/geometry';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TARGET_SIZE, radii } from '@/theme/metrics';
 
-import type { Point } from '../geometry';
 import { resizeRect, type CropEdge, type CropRect } from './cropGeometry';
 import { getMinCropSize, useCropGesture, type CropControl } from './useCropGesture';
 

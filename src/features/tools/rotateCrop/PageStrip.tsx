@@ -9,9 +9,9 @@ import type { ToolInput } from '@/services/tools/toolInput';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumnStyle, radii, spacing } from '@/theme/metrics';
 
-import { PageThumbnail } from '../pages/PageThumbnail';
 import { isFullPage } from './cropGeometry';
 import type { PageTransform } from './pageTransform';
+import { PageThumbnail } from '../pages/PageThumbnail';
 
 const THUMBNAIL_SIZE = { width: 36, height: 51 };
 const THUMBNAIL_GAP = 14;

@@ -16,11 +16,6 @@ import { ToolbarItem } from '@/components/ToolbarItem';
 import { formatCount } from '@/domain/formatCount';
 import { rotateAndCropPages } from '@/services/tools/rotateAndCropPages';
 
-import { FooterToolbar } from '../flow/FooterToolbar';
-import { STAYS_PROTECTED_MESSAGE } from '../flow/protectionMessages';
-import { ToolNavigationBar } from '../flow/ToolNavigationBar';
-import type { SingleInputOptionsProps } from '../flow/toolOperation';
-import { useEditHistory } from '../flow/useEditHistory';
 import { CropCanvas } from './CropCanvas';
 import { FULL_PAGE_RECT, isFullPage, type CropRect } from './cropGeometry';
 import { PageArrows } from './PageArrows';
@@ -32,6 +27,11 @@ import {
   toPageEdits,
   type PageTransform,
 } from './pageTransform';
+import { FooterToolbar } from '../flow/FooterToolbar';
+import { STAYS_PROTECTED_MESSAGE } from '../flow/protectionMessages';
+import { ToolNavigationBar } from '../flow/ToolNavigationBar';
+import type { SingleInputOptionsProps } from '../flow/toolOperation';
+import { useEditHistory } from '../flow/useEditHistory';
 
 /** In a shorter window, the strip of thumbnails would leave too little height for the page. */
 const MIN_HEIGHT_FOR_STRIP = 640;

@@ -1,6 +1,5 @@
+import { clampValue, type Point, type Size } from '@/domain/geometry';
 import type { CropBox } from '@/domain/pageEdit';
-
-import { clamp, type Point, type Size } from '../geometry';
 
 /** The positions of a crop's edges, as fractions of the page from its top left corner. */
 export interface CropRect {
@@ -45,17 +44,17 @@ export function resizeRect(
   const maxInsetX = Math.max(0, right - left - minSize.width);
   const maxInsetY = Math.max(0, bottom - top - minSize.height);
   return {
-    left: edges.includes('left') ? clamp(left + delta.x, 0, left + maxInsetX) : left,
-    top: edges.includes('top') ? clamp(top + delta.y, 0, top + maxInsetY) : top,
-    right: edges.includes('right') ? clamp(right + delta.x, right - maxInsetX, 1) : right,
-    bottom: edges.includes('bottom') ? clamp(bottom + delta.y, bottom - maxInsetY, 1) : bottom,
+    left: edges.includes('left') ? clampValue(left + delta.x, 0, left + maxInsetX) : left,
+    top: edges.includes('top') ? clampValue(top + delta.y, 0, top + maxInsetY) : top,
+    right: edges.includes('right') ? clampValue(right + delta.x, right - maxInsetX, 1) : right,
+    bottom: edges.includes('bottom') ? clampValue(bottom + delta.y, bottom - maxInsetY, 1) : bottom,
   };
 }
 
 /** Moves `rect` by `delta`, within the page. */
 export function translateRect({ left, top, right, bottom }: CropRect, delta: Point): CropRect {
   'worklet';
-  const x = clamp(delta.x, -left, 1 - right);
-  const y = clamp(delta.y, -top, 1 - bottom);
+  const x = clampValue(delta.x, -left, 1 - right);
+  const y = clampValue(delta.y, -top, 1 - bottom);
   return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }

@@ -3,9 +3,9 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/domain/geometry';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
-import type { Size } from '../geometry';
 import {
   FULL_PAGE_RECT,
   resizeRect,

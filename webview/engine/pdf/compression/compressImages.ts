@@ -4,15 +4,15 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { ProgressReporter } from '@/bridge/engine/engineApi';
 import type { SizePt } from '@/bridge/engine/pdfOperations';
 import type { ImageCompression } from '@/domain/compression';
+import { POINTS_PER_INCH } from '@/domain/pageGeometry';
 
 import { getMaxCanvasScale, scaleToPixels } from '../canvas';
-import { POINTS_PER_INCH } from '../pageSpace';
-import { openReader } from '../reader/openReader';
-import { flattenPageTree, getPages } from '../structure/pageTree';
-import { listGraphicResources } from '../structure/resources';
 import { getDecodedImage, RAW_IMAGE_PARAMETERS, type DecodedImage } from './decodedImage';
 import { encodeImage, isCompressibleImage } from './encodeImage';
 import { measureImages } from './measureImages';
+import { openReader } from '../reader/openReader';
+import { flattenPageTree, getPages } from '../structure/pageTree';
+import { listGraphicResources } from '../structure/resources';
 
 interface Candidate {
   ref: PDFRef;

@@ -4,6 +4,7 @@ import { PDFArray, PDFBool, PDFRawStream, type PDFContext, type PDFObject } from
 import type { SizePx } from '@/domain/pageGeometry';
 
 import { decodeDataUri } from '../canvas';
+import { resampleImage, type DecodedImage } from './decodedImage';
 import {
   addMissingEntries,
   getDict,
@@ -13,7 +14,6 @@ import {
   setValue,
 } from '../objects/dictionaries';
 import { ImageKind } from '../reader/pdfJs';
-import { resampleImage, type DecodedImage } from './decodedImage';
 
 /** The headers of a JPEG take about half of this. */
 const MIN_IMAGE_BYTES = 2048;

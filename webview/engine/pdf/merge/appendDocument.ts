@@ -1,14 +1,14 @@
 import { PDFDict } from 'pdf-lib';
 
+import { mergeAttachments } from './mergeAttachments';
+import { mergeForms } from './mergeForms';
+import { mergeLayers } from './mergeLayers';
+import { mergeStructureTrees } from './mergeStructureTrees';
 import { createObjectCopier } from '../objects/copyObjects';
 import { makeDestinationsExplicit } from '../structure/destinations';
 import { readOutline, writeOutline } from '../structure/outline';
 import { hasPageLabels, readPageLabels, writePageLabels } from '../structure/pageLabels';
 import { getPageRefs, setPageRefs } from '../structure/pageTree';
-import { mergeAttachments } from './mergeAttachments';
-import { mergeForms } from './mergeForms';
-import { mergeLayers } from './mergeLayers';
-import { mergeStructureTrees } from './mergeStructureTrees';
 
 /** Appends another document to the catalog `target`, which keeps its metadata and preferences. */
 export function appendDocument(target: PDFDict, appendedCatalog: PDFDict): void {

@@ -1,5 +1,5 @@
-import { readFileRange } from '../../files';
 import { PDFDataRangeTransport } from './pdfJs';
+import { readFileRange } from '../../files';
 
 /** Lets pdf.js read only the parts of a file that it needs. */
 export class FileRangeTransport extends PDFDataRangeTransport {

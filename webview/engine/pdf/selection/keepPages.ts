@@ -2,12 +2,12 @@ import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { AppError } from '@/domain/errors';
 
-import { getElements, resolveDict, setValue } from '../objects/dictionaries';
-import { hasPageLabels, readPageLabels, writePageLabels } from '../structure/pageLabels';
-import { getPageRefs, getPages, setPageRefs } from '../structure/pageTree';
 import { pruneFormFields } from './pruneFormFields';
 import { pruneNavigation } from './pruneNavigation';
 import { pruneStructureTree } from './pruneStructureTree';
+import { getElements, resolveDict, setValue } from '../objects/dictionaries';
+import { hasPageLabels, readPageLabels, writePageLabels } from '../structure/pageLabels';
+import { getPageRefs, getPages, setPageRefs } from '../structure/pageTree';
 
 /** Catalog entries that can describe any page, in a form that cannot be pruned. */
 const UNPRUNABLE_KEYS = ['PieceInfo', 'SpiderInfo', 'Threads'];

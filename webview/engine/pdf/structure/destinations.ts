@@ -1,9 +1,9 @@
 import { PDFArray, PDFDict, PDFNumber, type PDFObject } from 'pdf-lib';
 
-import { getDict, getValue, hasName, isTextObject, setValue } from '../objects/dictionaries';
-import { readTree } from '../objects/trees';
 import { flattenOutline, readOutline } from './outline';
 import { getAnnotations, getPageRefs, getPages } from './pageTree';
+import { getDict, getValue, hasName, isTextObject, setValue } from '../objects/dictionaries';
+import { readTree } from '../objects/trees';
 
 /** Returns the explicit form of a destination, whose first element refers to its page. */
 type DestinationResolver = (destination: PDFObject | undefined) => PDFArray | undefined;

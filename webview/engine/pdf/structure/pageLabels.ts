@@ -1,5 +1,6 @@
 import { PDFNumber, type PDFDict } from 'pdf-lib';
 
+import { getPageRefs } from './pageTree';
 import {
   getDict,
   getNumber,
@@ -8,7 +9,6 @@ import {
   setValue,
 } from '../objects/dictionaries';
 import { readTree, writeTree, type TreeEntry } from '../objects/trees';
-import { getPageRefs } from './pageTree';
 
 /** A label such as "iv": the style of its range, and its number in that style. */
 interface PageLabel {
