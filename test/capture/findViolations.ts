@@ -2,8 +2,8 @@ import { PDFDocument } from 'pdf-lib';
 
 import type { SizeMm } from '@/domain/layout';
 
-import type { ConversionOptions } from '../../dev/node/convertSource';
 import { analyzePdf, normalizeText } from './analyzePdf';
+import type { ConversionOptions } from '../../dev/node/convertSource';
 
 const MIN_COLOR_AREA_MM2 = 25;
 const LENGTH_TOLERANCE_MM = 1;

@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { readUri } from '@test/support/engineTest';
 
-import { convertSource } from '../../dev/node/convertSource';
 import { expect, FIXTURE_DIRECTORY, test } from './captureTest';
 import { findViolations, type Expectations } from './findViolations';
+import { convertSource } from '../../dev/node/convertSource';
 
 const MARGINS = { top: 10, right: 10, bottom: 10, left: 10 };
 

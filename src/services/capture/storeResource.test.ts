@@ -3,8 +3,8 @@ import type { ConversionSourceType } from '@/domain/conversionJob';
 import { AppError } from '@/domain/errors';
 import { openTestServices } from '@test/support/nodeServices';
 
-import { PageClient } from '../conversion/PageClient';
 import { storeResource } from './storeResource';
+import { PageClient } from '../conversion/PageClient';
 
 const IMAGE_URL = 'https://cdn.example/photo.png';
 

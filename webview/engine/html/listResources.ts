@@ -1,10 +1,10 @@
 import { MAX_RESOURCE_COUNT, type ResourceReference, type StoredCapture } from '@/domain/capture';
 
-import { isFetchableUrl, removeFragment } from '../../dom/urls';
 import { isFontFaceNeeded, listFontFaceRules } from './css/fontFaces';
 import { listImageReferences } from './inline/imageReferences';
 import { listSpriteUrls } from './inline/inlineSprites';
 import { cacheCapture, parseCapture } from './parseCapture';
+import { isFetchableUrl, removeFragment } from '../../dom/urls';
 
 /** Lists what the capture's HTML and its stored stylesheets use, the most important first. */
 export async function listResources(capture: StoredCapture): Promise<ResourceReference[]> {

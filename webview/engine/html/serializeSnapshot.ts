@@ -1,10 +1,10 @@
+import { listUnusedFontStyles } from './inline/inlineFonts';
 import { omitActiveContent } from '../../dom/activeContent';
 import {
   serializeChildren,
   serializeDocument,
   type SerializerOptions,
 } from '../../dom/serializeHtml';
-import { listUnusedFontStyles } from './inline/inlineFonts';
 
 /** iOS prints with JavaScript and the network on. */
 const SNAPSHOT_POLICY =

@@ -3,11 +3,10 @@ import { MAX_CAPTURE_LENGTH, MAX_ELEMENT_COUNT } from '@/domain/capture';
 import type { SelectionRule } from '@/domain/conversionJob';
 import { AppError } from '@/domain/errors';
 
-import { createMarkup, serializeDocument } from '../../dom/serializeHtml';
-import { planSelection } from '../selection/planSelection';
-import { suspendSelectionPreview } from '../selection/selectionPreview';
 import { describeDocument } from './describeDocument';
 import { getFrameDocument, listElements } from './listElements';
+import { planSelection } from '../selection/planSelection';
+import { suspendSelectionPreview } from '../selection/selectionPreview';
 import { finishAnimations, readScriptAnimationStyles } from './loading/animations';
 import { isResponsiveImage, loadLazyElements } from './loading/loadLazyElements';
 import { isScrolled, saveScrollPositions } from './loading/scrollPositions';
@@ -21,6 +20,7 @@ import { isResizeObserved } from './monitor/viewportListeners';
 import { createPageSerializer } from './serializePage';
 import { startTransfer } from './transfers';
 import { createListOverrides } from './transforms/writeVirtualizedRows';
+import { createMarkup, serializeDocument } from '../../dom/serializeHtml';
 
 /** The progress at the start and at the end of scrolling. */
 const SCROLL_START_FRACTION = 0.2;

@@ -1,9 +1,9 @@
 import { MAX_RESOURCE_COUNT, MAX_RESOURCE_URL_LENGTH, type PageCapture } from '@/domain/capture';
 
-import { listUsedFontKeys } from '../../dom/fontKeys';
-import { isFetchableUrl, removeFragment } from '../../dom/urls';
 import { getFrameDocument } from './listElements';
 import { listStylesheetUrls } from './readStylesheet';
+import { listUsedFontKeys } from '../../dom/fontKeys';
+import { isFetchableUrl, removeFragment } from '../../dom/urls';
 
 const MAX_TITLE_LENGTH = 400;
 

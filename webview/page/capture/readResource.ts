@@ -3,11 +3,11 @@ import { encode, fromUint8Array } from 'js-base64';
 import type { PageResults } from '@/bridge/page/pageApi';
 import { MAX_RESOURCE_BYTES, RESOURCE_TIMEOUT_MS, type ResourceReference } from '@/domain/capture';
 
-import { hasTagName } from '../../dom/elements';
 import { listElements } from './listElements';
 import { readPixels } from './readPixels';
 import { readRules } from './readStylesheet';
 import { startTransfer } from './transfers';
+import { hasTagName } from '../../dom/elements';
 
 type ResourceResult = PageResults['fetchResource'];
 

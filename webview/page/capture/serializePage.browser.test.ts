@@ -2,8 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { loadModule } from '@test/support/loadModule';
 
-import type * as SerializeHtml from '../../dom/serializeHtml';
 import type * as SerializePage from './serializePage';
+import type * as SerializeHtml from '../../dom/serializeHtml';
 
 /** Serializes a page in which the monitors never ran, as when Android loses the first injection. */
 async function serializeBody(page: Page, body: string) {

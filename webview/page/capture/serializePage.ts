@@ -1,10 +1,3 @@
-import { omitActiveContent } from '../../dom/activeContent';
-import { HIDDEN_ATTRIBUTE } from '../../dom/markers';
-import {
-  serializeChildren,
-  type ElementMarkup,
-  type SerializerOptions,
-} from '../../dom/serializeHtml';
 import type { CaptureContext, CaptureTransform } from './transforms/CaptureContext';
 import {
   applyStyleOverrides,
@@ -20,6 +13,13 @@ import { finishSvgAnimations } from './transforms/finishSvgAnimations';
 import { preserveNesting } from './transforms/preserveNesting';
 import { resolveReferences } from './transforms/resolveReferences';
 import { writeVirtualizedRows } from './transforms/writeVirtualizedRows';
+import { omitActiveContent } from '../../dom/activeContent';
+import { HIDDEN_ATTRIBUTE } from '../../dom/markers';
+import {
+  serializeChildren,
+  type ElementMarkup,
+  type SerializerOptions,
+} from '../../dom/serializeHtml';
 
 /** JSON-LD is inert, and Article mode reads the byline and date from it. */
 function keepStructuredData(element: Element, markup: ElementMarkup): void {

@@ -1,9 +1,9 @@
 import { AtRule, type Root } from 'postcss';
 
-import { ORIGINAL_TAG_ATTRIBUTE, SHARED_SHEET_ATTRIBUTE } from '../../../dom/markers';
-import { selectInScopes, type Scope } from '../inline/scopes';
 import { parseStylesheet, type StylesheetReader } from './parseStylesheet';
 import { rewriteSelectors } from './rewriteSelectors';
+import { ORIGINAL_TAG_ATTRIBUTE, SHARED_SHEET_ATTRIBUTE } from '../../../dom/markers';
+import { selectInScopes, type Scope } from '../inline/scopes';
 
 /** The rules of all `style` and `link` elements that have the same content. */
 export interface Stylesheet {

@@ -1,7 +1,7 @@
-import { HTML_NAMESPACE } from '../../../dom/elements';
-import { escapeStyleText } from '../../../dom/serializeHtml';
 import type { Stylesheet } from './loadStylesheets';
 import { copyUsedRules } from './ruleUsage';
+import { HTML_NAMESPACE } from '../../../dom/elements';
+import { escapeStyleText } from '../../../dom/serializeHtml';
 
 /** Each shadow root needs its own copy of a stylesheet. Above this total, copies hold only used rules. */
 const MAX_REPEATED_LENGTH = 1024 * 1024;

@@ -1,10 +1,10 @@
 import type { ProgressReporter } from '@/bridge/engine/engineApi';
 import { AppError } from '@/domain/errors';
 
-import { EMPTY_URL } from '../../../dom/urls';
 import { encodeImage, type EncodedImage } from './encodeImage';
 import type { SnapshotImages } from './loadImages';
 import type { DisplayScales } from './measureImages';
+import { EMPTY_URL } from '../../../dom/urls';
 
 /** An object URL, with its width descriptor if it is in a `srcset`. */
 const OBJECT_URL_PATTERN = /(blob:[^\s"&]*?[\da-f]{8}-[\da-f-]{27})( \d+w)?/g;

@@ -1,5 +1,5 @@
-import { encodeDataUrl } from '../resources/encodeDataUrl';
 import { isVectorImage, loadImageElement, type SnapshotImage } from './loadImages';
+import { encodeDataUrl } from '../resources/encodeDataUrl';
 
 const JPEG_QUALITY = 0.82;
 

@@ -1,10 +1,10 @@
 import { list } from 'postcss';
 
+import type { SnapshotImage, SnapshotImages } from './loadImages';
 import { listCssUrls } from '../../../dom/cssUrls';
 import { hasTagName } from '../../../dom/elements';
 import { removeFragment } from '../../../dom/urls';
 import { getRect, type Box } from '../layout/boxes';
-import type { SnapshotImage, SnapshotImages } from './loadImages';
 
 /** These show an image at a size that depends on its pixel size, so it cannot be resampled. */
 const UNSCALED_IMAGE_PROPERTIES = [

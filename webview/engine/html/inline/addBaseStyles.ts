@@ -1,7 +1,7 @@
-import { EMBED_LINK_ATTRIBUTE, GENERIC_TAG_NAME } from '../../../dom/markers';
 import renamedElementCss from './renamedElements.inline.css';
 import type { Scope } from './scopes';
 import snapshotCss from './snapshot.inline.css';
+import { EMBED_LINK_ATTRIBUTE, GENERIC_TAG_NAME } from '../../../dom/markers';
 
 /** Every shadow root needs its own copy, so comments and indentation are removed. */
 function compactCss(css: string): string {

@@ -1,7 +1,7 @@
+import { selectInScopes, type Scope } from './scopes';
 import { hasCssUrl, listCssUrls, replaceCssUrls } from '../../../dom/cssUrls';
 import { listOwnerScopes, type Stylesheet } from '../css/loadStylesheets';
 import { pruneImageDeclarations } from '../css/ruleUsage';
-import { selectInScopes, type Scope } from './scopes';
 
 const IMAGE_ATTRIBUTES = [
   { selector: 'img, input[type=image]', name: 'src' },

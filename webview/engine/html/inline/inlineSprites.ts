@@ -1,7 +1,7 @@
+import { selectInScopes, type Scope } from './scopes';
 import { SVG_NAMESPACE } from '../../../dom/elements';
 import { getFragment, removeFragment } from '../../../dom/urls';
 import type { ResourceStore } from '../resources/ResourceStore';
-import { selectInScopes, type Scope } from './scopes';
 
 /** `display: none` would disable the gradients and clip paths inside. */
 const CONTAINER_STYLE =

@@ -1,5 +1,5 @@
-import { EXPANDED_ATTRIBUTE } from '../inline/expandDetails';
 import { hideBox, listBoxes, type Box } from './boxes';
+import { EXPANDED_ATTRIBUTE } from '../inline/expandDetails';
 
 function listContentBoxes({ children }: Box): Box[] {
   return children.filter(({ element }) => element.localName !== 'summary');

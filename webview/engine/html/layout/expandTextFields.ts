@@ -1,5 +1,5 @@
-import { hasTagName } from '../../../dom/elements';
 import { getRect, listBoxes, TOLERANCE_PX, type Box } from './boxes';
+import { hasTagName } from '../../../dom/elements';
 
 const COPIED_PROPERTIES = [
   ...[

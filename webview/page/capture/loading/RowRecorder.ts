@@ -1,7 +1,7 @@
-import { isElement } from '../../../dom/elements';
-import type { ElementMarkup } from '../../../dom/serializeHtml';
 import { isRootScroller } from './findScrollers';
 import { RowCollection, type MeasuredRow, type RecordedRow } from './RowCollection';
+import { isElement } from '../../../dom/elements';
+import type { ElementMarkup } from '../../../dom/serializeHtml';
 
 /** A list is virtualized if scrolling showed this many times the height that it holds at once. */
 const MIN_VIRTUALIZED_HEIGHT_RATIO = 1.05;

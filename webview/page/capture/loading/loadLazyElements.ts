@@ -1,5 +1,5 @@
-import { hasTagName } from '../../../dom/elements';
 import { waitUntil } from './waitForIdle';
+import { hasTagName } from '../../../dom/elements';
 
 const LOAD_TIMEOUT_MS = 5000;
 

@@ -1,13 +1,13 @@
 import { listFlatAncestors } from '../../../dom/elements';
 import type { ElementMarkup } from '../../../dom/serializeHtml';
 import { listElements } from '../listElements';
-import { getLastChangeTime } from '../monitor/contentChanges';
 import { finishAnimations } from './animations';
 import { findScrollers, isRootScroller } from './findScrollers';
 import { RevealRecorder } from './RevealRecorder';
 import { RowRecorder, type VirtualizedLists } from './RowRecorder';
 import { saveScrollPositions, scrollInstantly } from './scrollPositions';
 import { waitForIdle } from './waitForIdle';
+import { getLastChangeTime } from '../monitor/contentChanges';
 
 /** Steps overlap, because observers often wait until an element is well inside the viewport. */
 const STEP_VIEWPORT_FRACTION = 0.8;

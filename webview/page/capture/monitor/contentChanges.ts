@@ -1,6 +1,6 @@
-import { hasTagName, isElement } from '../../../dom/elements';
 import { observeMethod } from './interceptMethod';
 import { trackRequest } from './pendingWork';
+import { hasTagName, isElement } from '../../../dom/elements';
 
 /** A node that changes for longer is a clock, a ticker or a spinner, and never settles. */
 const MAX_ANIMATION_DURATION_MS = 2500;

@@ -1,9 +1,9 @@
+import type { CaptureContext } from './CaptureContext';
+import { serializeAdoptedSheets } from './captureStylesheets';
 import { HIDDEN_ATTRIBUTE, TARGET_ATTRIBUTE, UNDEFINED_ATTRIBUTE } from '../../../dom/markers';
 import { appendStyle, type ElementMarkup } from '../../../dom/serializeHtml';
 import { getShadowRoot } from '../monitor/hiddenState';
 import { hasScrollListener } from '../monitor/viewportListeners';
-import type { CaptureContext } from './CaptureContext';
-import { serializeAdoptedSheets } from './captureStylesheets';
 
 /** Marks the states that selectors test and that a script-free copy would lose. */
 export function captureElementState(element: Element, markup: ElementMarkup): void {

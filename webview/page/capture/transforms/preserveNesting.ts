@@ -1,6 +1,6 @@
+import { renameElement } from './CaptureContext';
 import { HTML_NAMESPACE } from '../../../dom/elements';
 import type { ElementMarkup } from '../../../dom/serializeHtml';
-import { renameElement } from './CaptureContext';
 
 /** The start tag of each of these ends an open paragraph. */
 const BLOCK_SELECTOR =

@@ -1,8 +1,8 @@
+import type { CaptureContext } from './CaptureContext';
 import { listFlatAncestors } from '../../../dom/elements';
 import { appendStyle, formatMarkup, type ElementMarkup } from '../../../dom/serializeHtml';
 import type { RecordedRow } from '../loading/RowCollection';
 import type { VirtualizedLists } from '../loading/RowRecorder';
-import type { CaptureContext } from './CaptureContext';
 
 const IN_FLOW_STYLE =
   'position:relative!important;inset:auto!important;transform:none!important;translate:none!important';
