@@ -164,3 +164,27 @@ it('keeps the page key across a redirect and a reload', () => {
   announceDocument('second', LINK_URL);
   expect(getState().document?.pageKey).toBe(SOURCE_URL);
 });
+
+describe('a local page', () => {
+  const FILE_URI = 'file:///cache/page.html';
+
+  function loadLocalPage() {
+    const { loader, announceDocument } = startLoader();
+    announceDocument('first', FILE_URI);
+    return loader;
+  }
+
+  it('may not reload itself', () => {
+    expect(loadLocalPage().handleNavigationRequest(FILE_URI)).toBe(false);
+  });
+
+  it('reloads when the user asks', () => {
+    const loader = loadLocalPage();
+    loader.reload();
+    expect(loader.handleNavigationRequest(FILE_URI)).toBe(true);
+  });
+
+  it('may follow a link to its own fragment', () => {
+    expect(loadLocalPage().handleNavigationRequest(`${FILE_URI}#totals`)).toBe(true);
+  });
+});

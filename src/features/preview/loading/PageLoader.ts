@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { WebViewHandle } from '@/adapters/views';
 import type { PageEvents } from '@/bridge/page/pageApi';
 import { AppError } from '@/domain/errors';
+import { isHttpsUrl } from '@/domain/url';
 import { LOAD_TIMEOUT_MS } from '@/services/conversion/loadSource';
 
 import { normalizeDocumentUrl } from './navigationPolicy';
@@ -72,6 +73,17 @@ export class PageLoader {
     this.store.setState({ isNavigating: true, progress: INITIAL_PROGRESS, error: null });
     this.injectionTimer = setInterval(() => this.injectPageScript(), INJECTION_INTERVAL_MS);
     this.deadlineTimer = setTimeout(() => this.handleTimeout(), LOAD_TIMEOUT_MS);
+  }
+
+  /** Takes a top-frame `url` that the navigation policy allows, and returns whether it may load. */
+  handleNavigationRequest(url: string): boolean {
+    const { document, isNavigating } = this.store.getState();
+    const isSameDocument = normalizeDocumentUrl(url) === normalizeDocumentUrl(document?.url ?? '');
+    if (isSameDocument && url.includes('#')) return true;
+    // A saved page's redirect to its own HTTPS address would reload a local file endlessly.
+    if (!isHttpsUrl(url) && !isNavigating) return false;
+    this.startNavigation(url);
+    return true;
   }
 
   reload(): void {

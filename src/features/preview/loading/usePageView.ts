@@ -9,7 +9,6 @@ import { useServices } from '@/runtime/RuntimeProvider';
 
 import {
   findNavigationError,
-  normalizeDocumentUrl,
   type NavigationRequest,
   type NavigationSource,
 } from './navigationPolicy';
@@ -58,10 +57,7 @@ export function usePageView(
       onPdfLink(url, () => connection.openAsPage(url));
       return false;
     }
-    const isFragmentLink =
-      url.includes('#') && normalizeDocumentUrl(url) === normalizeDocumentUrl(currentUrl ?? '');
-    if (!isFragmentLink) loader.startNavigation(url);
-    return true;
+    return loader.handleNavigationRequest(url);
   }
 
   function handleNavigationState(state: WebViewNavigationState): void {
