@@ -9,55 +9,47 @@ import { getHostChannel } from '../host';
 
 type SourcePart = string | ArchiveMember;
 
+/** Several reads then share the latency of the bridge, and few members are in memory at once. */
+const PARTS_PER_BATCH = 8;
+
 function getEncodedSize(part: SourcePart): number {
   return typeof part === 'string'
     ? new TextEncoder().encode(part).length
     : Math.ceil(part.sizeBytes / 3) * 4;
 }
 
-async function* encodeParts(parts: SourcePart[]): AsyncGenerator<string> {
-  for (const part of parts) {
-    if (typeof part === 'string') {
-      yield* splitText(part, FILE_CHUNK_BYTES);
-      continue;
-    }
-    const bytes = await part.readBytes();
-    for (let offset = 0; offset < bytes.length; offset += FILE_CHUNK_BYTES) {
-      yield fromUint8Array(bytes.subarray(offset, offset + FILE_CHUNK_BYTES));
-    }
+async function encodeBatch(parts: SourcePart[], startIndex: number): Promise<string> {
+  const texts = await Promise.all(
+    parts
+      .slice(startIndex, startIndex + PARTS_PER_BATCH)
+      .map(async (part) =>
+        typeof part === 'string' ? part : fromUint8Array(await part.readBytes()),
+      ),
+  );
+  return texts.join('');
+}
+
+async function appendText(uri: string, text: string): Promise<void> {
+  for (const chunk of splitText(text, FILE_CHUNK_BYTES)) {
+    await getHostChannel().callRemote('appendText', uri, chunk);
   }
 }
 
-async function* joinSmallChunks(chunks: AsyncIterable<string>): AsyncGenerator<string, void> {
-  let buffer = '';
-  for await (const chunk of chunks) {
-    if (buffer.length + chunk.length > FILE_CHUNK_BYTES) {
-      yield buffer;
-      buffer = '';
-    }
-    buffer += chunk;
-  }
-  yield buffer;
-}
-
-/** Writes text as UTF-8 and members as base64, with one member in memory at a time. */
+/** Writes text as UTF-8 and members as base64. */
 export async function writeSourceParts(
   outputUri: string,
   parts: SourcePart[],
   reportProgress: ProgressReporter,
 ): Promise<void> {
-  const { callRemote } = getHostChannel();
   const sizeBytes = parts.reduce((sum, part) => sum + getEncodedSize(part), 0);
-  await callRemote('createFile', outputUri, sizeBytes);
+  await getHostChannel().callRemote('createFile', outputUri, sizeBytes);
 
-  const chunks = joinSmallChunks(encodeParts(parts));
-  let writtenLength = 0;
-  let chunk = await chunks.next();
-  while (!chunk.done) {
-    writtenLength += chunk.value.length;
-    // The engine reads the next chunk while the app writes this one.
-    [chunk] = await Promise.all([chunks.next(), callRemote('appendText', outputUri, chunk.value)]);
-    reportProgress(writtenLength / sizeBytes);
+  let text = await encodeBatch(parts, 0);
+  for (let index = 0; index < parts.length; index += PARTS_PER_BATCH) {
+    const nextIndex = Math.min(index + PARTS_PER_BATCH, parts.length);
+    // The engine reads the next batch while the app writes this one.
+    [text] = await Promise.all([encodeBatch(parts, nextIndex), appendText(outputUri, text)]);
+    reportProgress(nextIndex / parts.length);
   }
   await assertWrittenSize(outputUri, sizeBytes);
 }
