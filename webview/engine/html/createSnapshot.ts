@@ -1,7 +1,7 @@
 import type { ProgressReporter } from '@/bridge/engine/engineApi';
 import type { SnapshotRequest, SnapshotResult } from '@/bridge/engine/htmlOperations';
 import { MAX_SNAPSHOT_BYTES } from '@/domain/capture';
-import { getContentSize, getPrintSize } from '@/domain/pageGeometry';
+import { getContentSize, getPrintSize, MM_PER_INCH } from '@/domain/pageGeometry';
 import type { ConversionWarning } from '@/domain/warnings';
 
 import { hasTagName } from '../../dom/elements';
@@ -16,8 +16,6 @@ import type { Box } from './layout/boxes';
 import { MeasuringFrame } from './layout/MeasuringFrame';
 import { serializeSnapshot } from './serializeSnapshot';
 import { EMPTY_URL } from '../../dom/urls';
-
-const MM_PER_INCH = 25.4;
 
 function isMissingImage({ element }: Box): boolean {
   return hasTagName(element, 'img') && element.getAttribute('src') === EMPTY_URL && !element.srcset;

@@ -1,13 +1,11 @@
 import { isVectorImage, loadImageElement, type SnapshotImage } from './loadImages';
+import { getMaxCanvasScale } from '../../pdf/canvas';
 import { encodeDataUrl } from '../resources/encodeDataUrl';
 
 const JPEG_QUALITY = 0.82;
 
 /** Resampling by less than this loses more in sharpness than it saves in size. */
 const MAX_RESAMPLED_SCALE = 0.92;
-
-/** iOS refuses a larger canvas. */
-const MAX_CANVAS_PIXELS = 4096 * 4096;
 
 /** Screenshots and diagrams compress below this as PNG, and JPEG would blur their text. */
 const MAX_GRAPHIC_BYTES_PER_PIXEL = 0.6;
@@ -53,7 +51,7 @@ function canKeepFile(image: SnapshotImage, scale: number): boolean {
   if (isVectorImage(image)) return true;
   const { type, size } = image.blob;
   const hasCompactFormat = type.includes('jpeg') || size < MIN_CONVERTED_BYTES || isGraphic(image);
-  const exceedsCanvas = image.width * image.height > MAX_CANVAS_PIXELS;
+  const exceedsCanvas = getMaxCanvasScale(image.width, image.height) < 1;
   return scale > MAX_RESAMPLED_SCALE && (hasCompactFormat || exceedsCanvas);
 }
 
@@ -72,11 +70,7 @@ export async function encodeImage(
   }
 
   const { canvas } = context;
-  const canvasScale = Math.min(
-    scale,
-    1,
-    Math.sqrt(MAX_CANVAS_PIXELS / (image.width * image.height)),
-  );
+  const canvasScale = Math.min(scale, 1, getMaxCanvasScale(image.width, image.height));
   const width = Math.max(1, Math.round(image.width * canvasScale));
   canvas.width = width;
   canvas.height = Math.max(1, Math.round((image.height * width) / image.width));

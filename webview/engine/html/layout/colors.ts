@@ -23,10 +23,13 @@ export function isTransparent(value: string): boolean {
 
 /** Returns the WCAG contrast ratio of `color` on white paper. */
 export function getContrastOnWhite([red, green, blue, alpha]: Color): number {
-  const linearize = (channel: number): number => {
+  const linearizeChannel = (channel: number): number => {
     const value = 1 - ((255 - channel) * alpha) / 255 ** 2;
     return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
   };
-  const luminance = 0.2126 * linearize(red) + 0.7152 * linearize(green) + 0.0722 * linearize(blue);
+  const luminance =
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue);
   return 1.05 / (luminance + 0.05);
 }

@@ -6,7 +6,7 @@ const MIN_TILE_COUNT = 4;
 /** The test for overlaps is quadratic. */
 const MAX_TILE_COUNT = 1000;
 
-function overlaps(first: DOMRect, second: DOMRect): boolean {
+function hasOverlap(first: DOMRect, second: DOMRect): boolean {
   const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const height = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
   return Math.min(width, height) > TOLERANCE_PX;
@@ -24,7 +24,7 @@ function isTileContainer(container: Box): boolean {
     (rect, index) =>
       rect.top > top - TOLERANCE_PX &&
       rect.bottom < bottom + TOLERANCE_PX &&
-      !rects.slice(0, index).some((previousRect) => overlaps(rect, previousRect)),
+      !rects.slice(0, index).some((previousRect) => hasOverlap(rect, previousRect)),
   );
 }
 
