@@ -73,3 +73,21 @@ test('wraps a long line of code', async ({ convertHtml }) => {
   const { bytes } = await convertHtml(html, { mode: 'article' });
   expect((await readPdf(bytes)).text).toContain('lastCall()');
 });
+
+test.describe('an image that fails to load', () => {
+  const IMAGE = '<img src="https://images.example/marsh.png" width="300" height="300" alt="">';
+  const HTML = `<article><p>${IMAGE}First ${SENTENCE.repeat(10)}</p>${PARAGRAPH}</article>`;
+
+  test('leaves no gap', async ({ convertHtml }) => {
+    const { textRuns } = (await readPdf((await convertHtml(HTML, { mode: 'article' })).bytes))
+      .pages[0]!;
+    const firstLine = textRuns.find(({ text }) => text.startsWith('First'))!;
+    expect(firstLine.leftMm).toBeCloseTo(Math.min(...textRuns.map(({ leftMm }) => leftMm)));
+  });
+
+  test('is reported', async ({ convertHtml }) => {
+    expect((await convertHtml(HTML, { mode: 'article' })).notices).toContain(
+      '1 image couldn’t be loaded.',
+    );
+  });
+});

@@ -127,6 +127,14 @@ figure > svg {
   height: auto;
 }
 
+/* An image that failed to load takes no space, but stays in the layout so that it is reported. */
+img[src='data:,']:not([srcset]) {
+  position: absolute;
+  max-width: 0;
+  max-height: 0;
+  opacity: 0;
+}
+
 figure :is(img, svg) {
   display: block;
   margin-inline: auto;
