@@ -75,7 +75,8 @@ test('wraps a long line of code', async ({ convertHtml }) => {
 });
 
 test.describe('an image that fails to load', () => {
-  const IMAGE = '<img src="https://images.example/marsh.png" width="300" height="300" alt="">';
+  const IMAGE =
+    '<img data-lazy-src="https://images.example/marsh.png" width="300" height="300" alt="">';
   const HTML = `<article><p>${IMAGE}First ${SENTENCE.repeat(10)}</p>${PARAGRAPH}</article>`;
 
   test('leaves no gap', async ({ convertHtml }) => {
