@@ -5,10 +5,8 @@ import type {
   ProgressReporter,
 } from '@/bridge/engine/engineApi';
 import type { RpcChannel } from '@/bridge/rpcChannel';
+import { throttleProgress } from '@/bridge/throttleProgress';
 import { connectToApp } from '@/bridge/webViewTransport';
-
-/** Smaller advances are not reported, so that a loop can report on every iteration. */
-const MIN_PROGRESS_STEP = 0.02;
 
 let hostChannel: RpcChannel<EngineHostApi> | undefined;
 
@@ -18,12 +16,9 @@ export function getHostChannel(): RpcChannel<EngineHostApi> {
 }
 
 function createProgressReporter(operationId: number): ProgressReporter {
-  let reportedFraction = 0;
-  return (fraction) => {
-    if (fraction - reportedFraction < MIN_PROGRESS_STEP) return;
-    reportedFraction = fraction;
+  return throttleProgress((fraction) => {
     void getHostChannel().notifyRemote('reportProgress', operationId, fraction);
-  };
+  });
 }
 
 export function serveOperations(handlers: EngineHandlers): void {

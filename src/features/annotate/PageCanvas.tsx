@@ -14,6 +14,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import type { PageImage } from '@/bridge/engine/pdfOperations';
 import type { Annotation } from '@/domain/annotation';
+import { getDataUriPayload } from '@/domain/dataUri';
 import { formatCount } from '@/domain/formatCount';
 import type { Size } from '@/domain/geometry';
 import { radii } from '@/theme/metrics';
@@ -47,10 +48,7 @@ export function PageCanvas({
   const pageSize = useMemo(() => ({ width: widthPt, height: heightPt }), [widthPt, heightPt]);
   const picture = useMemo(() => recordAnnotations(annotations, pageSize), [annotations, pageSize]);
   const image = useMemo(
-    () =>
-      Skia.Image.MakeImageFromEncoded(
-        Skia.Data.fromBase64(dataUri.slice(dataUri.indexOf(',') + 1)),
-      ),
+    () => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(getDataUriPayload(dataUri))),
     [dataUri],
   );
 

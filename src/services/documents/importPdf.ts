@@ -1,6 +1,3 @@
-import type { PdfSummary } from '@/bridge/engine/pdfOperations';
-import { hasErrorCode } from '@/domain/errors';
-import { UNKNOWN_PAGE_COUNT } from '@/domain/formatDocument';
 import type { LibraryDocument } from '@/domain/library';
 import { throwIfCancelled, type TaskOptions } from '@/domain/task';
 import { copyVerifiedFile } from '@/storage/verifiedFiles';
@@ -8,6 +5,7 @@ import { copyVerifiedFile } from '@/storage/verifiedFiles';
 import type { Services } from '../Services';
 import { runInTemporaryDirectory } from '../temporaryFiles';
 import { saveDocument } from './saveDocument';
+import { summarizePdf } from './summarizePdf';
 
 interface ImportPdfRequest {
   /** The file is copied, and remains the caller's. */
@@ -16,19 +14,6 @@ interface ImportPdfRequest {
   /** Defaults to `name`. */
   sourceRef?: string;
   jobId?: string;
-}
-
-async function summarizePdf(
-  { engine }: Services,
-  uri: string,
-  task: TaskOptions,
-): Promise<PdfSummary> {
-  try {
-    return await engine.runOperation('inspectPdf', { uri }, task);
-  } catch (error) {
-    if (!hasErrorCode(error, 'passwordRequired')) throw error;
-    return { pageCount: UNKNOWN_PAGE_COUNT, isEncrypted: true };
-  }
 }
 
 /** Adds an existing PDF to the library unchanged. An encrypted PDF needs no password for this. */

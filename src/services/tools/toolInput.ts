@@ -1,9 +1,9 @@
 import type { PickedFile } from '@/adapters/deviceApis';
 import type { PdfSource } from '@/bridge/engine/pdfOperations';
-import { hasErrorCode } from '@/domain/errors';
 import type { LibraryDocument } from '@/domain/library';
 import type { TaskOptions } from '@/domain/task';
 
+import { summarizePdf } from '../documents/summarizePdf';
 import { verifyPassword } from '../documents/verifyPassword';
 import type { Services } from '../Services';
 
@@ -36,10 +36,9 @@ export async function openPickedFile(
   const sizeBytes = (await services.fileSystem.getFileSize(uri)) ?? 0;
   const input = { uri, title, sizeBytes, document: null };
   try {
-    const { pageCount } = await services.engine.runOperation('inspectPdf', { uri }, task);
-    return { ...input, pageCount, encrypted: false };
+    const { pageCount, isEncrypted } = await summarizePdf(services, uri, task);
+    return { ...input, pageCount, encrypted: isEncrypted };
   } catch (error) {
-    if (hasErrorCode(error, 'passwordRequired')) return { ...input, pageCount: 0, encrypted: true };
     await services.fileSystem.deleteFile(uri);
     throw error;
   }

@@ -1,4 +1,5 @@
-import { collapseWhitespace, readText } from './elementText';
+import { readText } from './elementText';
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 
 const MAX_BYLINE_LENGTH = 100;
 

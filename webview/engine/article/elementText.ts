@@ -1,6 +1,4 @@
-export function collapseWhitespace(text: string | null | undefined): string {
-  return (text ?? '').replace(/\s+/g, ' ').trim();
-}
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 
 export function readText(node: Node): string {
   return collapseWhitespace(node.textContent);

@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 
 import { extractByline, separateBylineParts } from './byline';
 import { groupCaptions, markCaptions } from './captions';
-import { collapseWhitespace, readText } from './elementText';
+import { readText } from './elementText';
 import { flattenShadowRoots } from './flattenShadowRoots';
 import { copyLeadFigure, restoreLeadFigure } from './leadImage';
 import {
@@ -18,6 +18,7 @@ import {
 import { removeBoilerplate, removeHiddenElements, removePermalinks } from './removeBoilerplate';
 import { sanitizeContent } from './sanitizeContent';
 import { chooseTitle, removeRepeatedTitle } from './title';
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 
 const MIN_ARTICLE_LENGTH = 200;
 

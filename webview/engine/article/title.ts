@@ -1,4 +1,5 @@
-import { collapseWhitespace, readText } from './elementText';
+import { readText } from './elementText';
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 
 /** A heading that is a smaller part of the metadata title is the name of the site or section. */
 const MIN_HEADING_FRACTION = 0.4;

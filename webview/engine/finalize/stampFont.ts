@@ -1,5 +1,6 @@
 import { rgb, StandardFonts, type PDFDocument, type PDFFont, type PDFPage } from 'pdf-lib';
 
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 import { getMaxCanvasScale } from '../pdf/canvas';
 
 /** Draws one line on a page: `x` is its left end and `y` its vertical centre. */
@@ -81,5 +82,5 @@ export function selectStampFont(pdf: PDFDocument, text: string, weight: FontWeig
 
 /** A stamp is one line, and composed characters are more often encodable. */
 export function normalizeStampText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(text.normalize('NFC'));
 }

@@ -1,5 +1,6 @@
 import { toUint8Array } from 'js-base64';
 
+import { getDataUriPayload } from '@/domain/dataUri';
 import type { SizePx } from '@/domain/pageGeometry';
 
 /** iOS draws nothing on a canvas with a larger area. */
@@ -39,5 +40,5 @@ export async function runWithCanvas<Result>(
 }
 
 export function decodeDataUri(dataUri: string): Uint8Array {
-  return toUint8Array(dataUri.slice(dataUri.indexOf(',') + 1));
+  return toUint8Array(getDataUriPayload(dataUri));
 }

@@ -2,6 +2,7 @@ import { MAX_RESOURCE_COUNT, MAX_RESOURCE_URL_LENGTH, type PageCapture } from '@
 
 import { getFrameDocument } from './listElements';
 import { listStylesheetUrls } from './readStylesheet';
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 import { listUsedFontKeys } from '../../dom/fontKeys';
 import { isFetchableUrl, removeFragment } from '../../dom/urls';
 
@@ -14,7 +15,7 @@ type DocumentDescription = Required<
 function getTitle(): string {
   const isRendered = (element: Element): boolean => element.getClientRects().length > 0;
   const title = document.title || [...document.querySelectorAll('h1')].find(isRendered)?.innerText;
-  return [...(title ?? '').replace(/\s+/g, ' ').trim()].slice(0, MAX_TITLE_LENGTH).join('');
+  return [...collapseWhitespace(title)].slice(0, MAX_TITLE_LENGTH).join('');
 }
 
 export function describeDocument(): DocumentDescription {

@@ -1,13 +1,11 @@
 import type { CaptureRequests } from '@/bridge/page/captureOperations';
 import type { PageEventEmitter, PageHandlers, PageResults } from '@/bridge/page/pageApi';
+import { throttleProgress } from '@/bridge/throttleProgress';
 import { toAppError } from '@/domain/errors';
 
 import { captureDocument } from './captureDocument';
 import { fetchResource, readLoadedResource } from './readResource';
 import { discardTransfers, readNextChunk } from './transfers';
-
-/** Smaller advances are not reported, and neither is the step back when a feed grows. */
-const MIN_PROGRESS_STEP = 0.02;
 
 let lastCapture: { controller: AbortController; result: Promise<unknown> } | undefined;
 
@@ -23,12 +21,7 @@ function startCapture(
   emitEvent: PageEventEmitter,
 ): Promise<PageResults['captureDocument']> {
   const controller = new AbortController();
-  let reportedFraction = 0;
-  function onProgress(fraction: number): void {
-    if (fraction - reportedFraction < MIN_PROGRESS_STEP) return;
-    reportedFraction = fraction;
-    emitEvent('captureProgress', { fraction });
-  }
+  const onProgress = throttleProgress((fraction) => emitEvent('captureProgress', { fraction }));
 
   // The previous capture must have restored the page before this one saves its state.
   const result = Promise.allSettled([lastCapture?.result])

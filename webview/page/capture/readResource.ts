@@ -2,6 +2,7 @@ import { encode, fromUint8Array } from 'js-base64';
 
 import type { PageResults } from '@/bridge/page/pageApi';
 import { MAX_RESOURCE_BYTES, RESOURCE_TIMEOUT_MS, type ResourceReference } from '@/domain/capture';
+import { getDataUriPayload } from '@/domain/dataUri';
 
 import { listElements } from './listElements';
 import { readPixels } from './readPixels';
@@ -40,7 +41,7 @@ export function readLoadedResource({ url }: ResourceReference): ResourceResult {
   for (const element of listElements()) {
     if (hasTagName(element, 'img') && element.currentSrc === url) {
       const dataUrl = readPixels(element, element.naturalWidth, element.naturalHeight);
-      if (dataUrl) return createResult(dataUrl.slice(dataUrl.indexOf(',') + 1), 'image/png', url);
+      if (dataUrl) return createResult(getDataUriPayload(dataUrl), 'image/png', url);
     } else if (hasTagName(element, 'link') && element.href === url && element.sheet) {
       const css = readRules(element.sheet);
       if (css) return createResult(encode(css), 'text/css; charset=utf-8', url);

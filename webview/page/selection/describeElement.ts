@@ -1,4 +1,5 @@
 import { getElementKind } from './elementKinds';
+import { collapseWhitespace } from '../../dom/collapseWhitespace';
 
 const MAX_DETAIL_LENGTH = 26;
 
@@ -9,7 +10,7 @@ function readLeadingText(element: Element): string {
   while (text.length <= MAX_DETAIL_LENGTH && walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
     if (parentElement?.closest('script, style, noscript, textarea, video, iframe')) continue;
-    text = `${text} ${textContent}`.replace(/\s+/g, ' ').trim();
+    text = collapseWhitespace(`${text} ${textContent}`);
   }
   return text.replace(/ (?=[,.;:!?])/g, '');
 }
